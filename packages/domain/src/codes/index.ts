@@ -1,1 +1,3 @@
-export {};
+export type { CodeReading } from './code-reading';
+export { readCode } from './read-code';
+export { hasValidCheckDigit, isFrameNumber, isVin, vinCheckDigit, withCheckDigit } from './vin';
