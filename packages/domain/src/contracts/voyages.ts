@@ -32,7 +32,22 @@ const voyageTotalsSchema = z.object({
 export type VoyageTotals = z.infer<typeof voyageTotalsSchema>;
 
 export const voyageSchema = voyagePlanSchema.extend(voyageTotalsSchema.shape);
+/** A plan with its tally, whoever counted it. */
 export type Voyage = z.infer<typeof voyageSchema>;
+
+/** A voyage as the server keeps and reports it. */
+export const storedVoyageSchema = voyageSchema.extend({
+  /** Null where the figure follows the manifest. */
+  typedTotals: z.object({
+    expectedUnits: z.number().nullable(),
+    expectedPieces: z.number().nullable(),
+    expectedTonnes: z.number().nullable(),
+  }),
+  /** Changes whenever one of its lines is added, edited or withdrawn. */
+  manifestVersion: z.string(),
+  closedAt: z.string().nullable(),
+});
+export type StoredVoyage = z.infer<typeof storedVoyageSchema>;
 
 /** A manifest line without its tally. */
 export const linePlanSchema = z.object({

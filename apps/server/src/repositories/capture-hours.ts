@@ -1,0 +1,72 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { insertRows, isOneOf } from '../db/bulk';
+import type { Scope } from '../db/connection';
+import type { CaptureHourRow } from '../db/schema/desk';
+
+/** A cargo scan or a weigh ticket. It was work done, so it stays in the figures even if voided later. */
+export interface CountedCapture {
+  kind: 'scans' | 'tickets';
+  siteId: string;
+  userId: string;
+  /** Corrected capture time, in milliseconds. */
+  at: number;
+}
+
+export function startOfUtcHour(at: number): number {
+  return Math.floor(at / millisecondsInHour) * millisecondsInHour;
+}
+
+/** Call once for each batch, in its write transaction, with the records it stored for the first time. */
+export async function countCaptures(scope: Scope, captures: readonly CountedCapture[]): Promise<void> {
+  if (captures.length === 0) return;
+  const rows = new Map<string, CaptureHourRow>();
+  for (const { kind, siteId, userId, at } of captures) {
+    const hour = startOfUtcHour(at);
+    const key = `${hour}/${siteId}/${userId}`;
+    const row = rows.get(key) ?? {
+      org_id: scope.orgId,
+      hour,
+      site_id: siteId,
+      user_id: userId,
+      scans: 0,
+      tickets: 0,
+      first_at: at,
+      last_at: at,
+    };
+    rows.set(key, row);
+    addInto(row, { scans: 0, tickets: 0, [kind]: 1, first_at: at, last_at: at });
+  }
+
+  const earlier = await scope.db
+    .selectFrom('capture_hours')
+    .selectAll()
+    .where('org_id', '=', scope.orgId)
+    .where(
+      isOneOf(
+        scope,
+        'hour',
+        [...rows.values()].map((row) => row.hour),
+      ),
+    )
+    .where(isOneOf(scope, 'site_id', new Set(captures.map(({ siteId }) => siteId))))
+    .where(isOneOf(scope, 'user_id', new Set(captures.map(({ userId }) => userId))))
+    .execute();
+  for (const stored of earlier) {
+    const row = rows.get(`${stored.hour}/${stored.site_id}/${stored.user_id}`);
+    if (row) addInto(row, stored);
+  }
+  await insertRows(scope, 'capture_hours', [...rows.values()], {
+    key: ['org_id', 'hour', 'site_id', 'user_id'],
+    update: ['scans', 'tickets', 'first_at', 'last_at'],
+  });
+}
+
+function addInto(
+  row: CaptureHourRow,
+  more: Pick<CaptureHourRow, 'scans' | 'tickets' | 'first_at' | 'last_at'>,
+): void {
+  row.scans += more.scans;
+  row.tickets += more.tickets;
+  row.first_at = Math.min(row.first_at, more.first_at);
+  row.last_at = Math.max(row.last_at, more.last_at);
+}

@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { inLineUnits, KG_PER_TONNE, MEASURE_OF, type LinePlan, type ManifestLine } from '@port-tally/domain';
+import { insertRows, isOneOf, updateRows } from '../db/bulk';
+import { toFlag, type Scope } from '../db/connection';
+import type { ManifestCodeRow, ManifestLineRow } from '../db/schema/desk';
+import { codeHash, endingHash } from './code-hashes';
+
+type LineText = Omit<LinePlan, 'id' | 'voyageId' | 'cargoType' | 'expectedQty' | 'withdrawn'>;
+
+export interface PlacedLine {
+  plan: LinePlan;
+  /** Its place in the manifest's order; no two lines of a voyage share one. */
+  position: number;
+  /** The audit event of its last edit. Every line of one import shares it. */
+  changedSeq: number;
+}
+
+function toPlan({ sealer }: Scope, row: ManifestLineRow): LinePlan {
+  const text = sealer.open<LineText>('manifest_lines', row.id, row.sealed);
+  return {
+    id: row.id,
+    voyageId: row.voyage_id,
+    cargoType: row.cargo_type,
+    expectedQty: row.expected_qty,
+    withdrawn: row.withdrawn === 1,
+    ...text,
+  };
+}
+
+export function toManifestLine(scope: Scope, row: ManifestLineRow): ManifestLine {
+  return Object.assign(toPlan(scope, row), { tallied: inLineUnits(row.cargo_type, row.tallied) });
+}
+
+export async function findLines(scope: Scope, ids: Iterable<string>): Promise<Map<string, ManifestLine>> {
+  const rows = await scope.db
+    .selectFrom('manifest_lines')
+    .selectAll()
+    .where('org_id', '=', scope.orgId)
+    .where(isOneOf(scope, 'id', ids))
+    .execute();
+  return new Map(rows.map((row) => [row.id, toManifestLine(scope, row)]));
+}
+
+export async function readPlacedLines(scope: Scope, voyageId: string): Promise<PlacedLine[]> {
+  const rows = await scope.db
+    .selectFrom('manifest_lines')
+    .selectAll()
+    .where('org_id', '=', scope.orgId)
+    .where('voyage_id', '=', voyageId)
+    .orderBy('position')
+    .execute();
+  return rows.map((row) => ({
+    plan: toPlan(scope, row),
+    position: row.position,
+    changedSeq: row.changed_seq,
+  }));
+}
+
+/** Lines on any voyage that may carry this code or end like it. The caller compares the text. */
+export async function findLinesLike(scope: Scope, code: string, limit: number): Promise<ManifestLine[]> {
+  const filed = await scope.db
+    .selectFrom('manifest_codes')
+    .select('line_id')
+    .where('org_id', '=', scope.orgId)
+    .where('code_hash', 'in', [codeHash(scope, code), endingHash(scope, code)])
+    .limit(limit)
+    .execute();
+  return [
+    ...(
+      await findLines(
+        scope,
+        filed.map((row) => row.line_id),
+      )
+    ).values(),
+  ];
+}
+
+function toRow(scope: Scope, { plan, position, changedSeq }: PlacedLine): ManifestLineRow {
+  const { lineNo, vin, chassisNo, containerNo, mark, billOfLading, port, description } = plan;
+  const text: LineText = { lineNo, vin, chassisNo, containerNo, mark, billOfLading, port, description };
+  return {
+    org_id: scope.orgId,
+    id: plan.id,
+    voyage_id: plan.voyageId,
+    position,
+    cargo_type: plan.cargoType,
+    expected_qty: plan.expectedQty,
+    withdrawn: toFlag(plan.withdrawn),
+    tallied: 0,
+    changed_seq: changedSeq,
+    sealed: scope.sealer.seal('manifest_lines', plan.id, text),
+  };
+}
+
+function toCodeRows(
+  scope: Scope,
+  { id, vin, chassisNo, containerNo, mark, billOfLading }: LinePlan,
+): ManifestCodeRow[] {
+  const numbers = [vin, chassisNo].filter((code) => code !== null);
+  // Hundreds of cars share a bill of lading; other cargo often has nothing else to go by.
+  const labels = [containerNo, mark, numbers.length === 0 ? billOfLading : null].filter(
+    (code) => code !== null,
+  );
+  const hashes = [
+    ...numbers.map((code) => endingHash(scope, code)),
+    ...labels.map((code) => codeHash(scope, code)),
+  ];
+  return hashes.map((hash) => ({ org_id: scope.orgId, code_hash: hash, line_id: id }));
+}
+
+/**
+ * Adds or replaces `edited` and gives `moved` their new places, keeping every tally.
+ * The voyage gets a new manifest version and new sums.
+ */
+export async function saveLines(
+  scope: Scope,
+  voyageId: string,
+  edited: readonly PlacedLine[],
+  moved: readonly PlacedLine[] = [],
+): Promise<void> {
+  await insertRows(
+    scope,
+    'manifest_lines',
+    edited.map((line) => toRow(scope, line)),
+    {
+      key: ['org_id', 'id'],
+      update: ['position', 'cargo_type', 'expected_qty', 'withdrawn', 'changed_seq', 'sealed'],
+    },
+  );
+  await insertRows(
+    scope,
+    'manifest_codes',
+    edited.flatMap(({ plan }) => toCodeRows(scope, plan)),
+    { key: ['org_id', 'code_hash', 'line_id'] },
+  );
+  const places = moved.map(({ plan, position }) => ({ org_id: scope.orgId, id: plan.id, position }));
+  await updateRows(scope, 'manifest_lines', ['org_id', 'id'], places);
+  await restateManifest(scope, voyageId);
+}
+
+async function restateManifest(scope: Scope, voyageId: string): Promise<void> {
+  const byType = await scope.db
+    .selectFrom('manifest_lines')
+    .select(({ fn }) => ['cargo_type', fn.sum<number>('expected_qty').as('expected')])
+    .where('org_id', '=', scope.orgId)
+    .where('voyage_id', '=', voyageId)
+    .where('withdrawn', '=', 0)
+    .groupBy('cargo_type')
+    .execute();
+  const sums = { cars: 0, pieces: 0, tonnes: 0 };
+  for (const { cargo_type, expected } of byType) sums[MEASURE_OF[cargo_type]] += expected;
+  await scope.db
+    .updateTable('voyages')
+    .set({
+      manifest_units: Math.round(sums.cars),
+      manifest_pieces: Math.round(sums.pieces),
+      manifest_tonnes: Math.round(sums.tonnes * KG_PER_TONNE) / KG_PER_TONNE,
+      manifest_version: randomUUID(),
+    })
+    .where('org_id', '=', scope.orgId)
+    .where('id', '=', voyageId)
+    .execute();
+}
