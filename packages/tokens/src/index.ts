@@ -1,0 +1,3 @@
+export type { Colours, ControlSwatch, Tone } from './colours';
+export * from './scales';
+export * from './themes';
