@@ -1,0 +1,2 @@
+export { notifier, toast } from './notifier';
+export { ToastHost } from './ToastHost';

@@ -1,0 +1,96 @@
+import { space, stroke } from '@port-tally/tokens';
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { styleHook } from '../../theme';
+import { Text, TextOrNode } from '../Text';
+
+export interface TableColumn<Item> {
+  title: string;
+  /** Words, a figure or an element. A stacked row leaves out a cell that is null. */
+  cell: (item: Item) => ReactNode;
+  /** The least room it needs, 120 unless given. Spare room is shared in proportion. */
+  width?: number;
+  /** Figures align right. Actions do too, and their title is only spoken. */
+  kind?: 'figure' | 'actions';
+}
+
+const USUAL_WIDTH = 120;
+
+/** Whether the columns lack the room to stand side by side. */
+export function mustStack<Item>(columns: readonly TableColumn<Item>[], room: number): boolean {
+  return (
+    columns.reduce((sum, { width = USUAL_WIDTH }) => sum + width + space[12], space[20] as number) > room
+  );
+}
+
+function place<Item>({ width = USUAL_WIDTH, kind }: TableColumn<Item>): ViewStyle {
+  return { flex: width, alignItems: kind ? 'flex-end' : 'stretch' };
+}
+
+export function TableHead<Item>({ columns }: { columns: readonly TableColumn<Item>[] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="row" style={[styles.row, styles.head]}>
+      {columns.map((column) => (
+        <View key={column.title} role="columnheader" aria-label={column.title} style={place(column)}>
+          {column.kind !== 'actions' && (
+            <Text step="label" ink="second" align={column.kind && 'right'}>
+              {column.title}
+            </Text>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface TableRowProps<Item> {
+  columns: readonly TableColumn<Item>[];
+  item: Item;
+  /** The first cell becomes a headline, and the others are labelled beneath it. */
+  stacked: boolean;
+}
+
+export function TableRow<Item>({ columns, item, stacked }: TableRowProps<Item>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="row" style={[styles.row, stacked && styles.stacked]}>
+      {columns.map((column, index) => {
+        const content = column.cell(item);
+        if (stacked && (content === null || content === '')) return null;
+        const labelled = stacked && index > 0 && column.kind !== 'actions';
+        const stackedPlace = labelled
+          ? [styles.fact, { flexBasis: column.width ?? USUAL_WIDTH }]
+          : styles.line;
+        return (
+          <View key={column.title} role="cell" style={stacked ? stackedPlace : place(column)}>
+            {labelled && (
+              <Text step="caption" ink="second">
+                {column.title}
+              </Text>
+            )}
+            <TextOrNode step={index === 0 ? 'strong' : 'body'}>{content}</TextOrNode>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = styleHook(({ colours }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: space[12],
+    rowGap: space[8],
+    minHeight: space[48],
+    paddingHorizontal: space[16],
+    paddingVertical: space[8],
+    borderTopColor: colours.rule,
+    borderTopWidth: stroke.card,
+  },
+  head: { minHeight: space[40], backgroundColor: colours.inset },
+  stacked: { flexWrap: 'wrap', alignItems: 'flex-start', paddingVertical: space[12] },
+  line: { width: '100%' },
+  fact: { flexGrow: 1, flexShrink: 1 },
+}));
