@@ -165,3 +165,19 @@ export const incidentSchema = z.object({
   closingNote: z.string(),
 });
 export type Incident = z.infer<typeof incidentSchema>;
+
+/** Known from the moment its parent arrives. The last three fields are null until its bytes do. */
+export const photoSchema = z.object({
+  id: z.string(),
+  siteId: z.string(),
+  voyageId: z.string().nullable(),
+  userId: z.string(),
+  deviceId: z.string(),
+  parentType: photoParentSchema,
+  parentId: z.string(),
+  takenAt: z.string(),
+  storedAt: z.string().nullable(),
+  contentType: z.string().nullable(),
+  remotePath: z.string().nullable(),
+});
+export type Photo = z.infer<typeof photoSchema>;

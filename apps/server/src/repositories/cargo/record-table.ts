@@ -1,0 +1,71 @@
+import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
+import { insertRows, isOneOf } from '../../db/bulk';
+import type { Scope, Tables } from '../../db/connection';
+import type { Keys } from './row-parts';
+
+/** The tables that handhelds pull from, all keyed and ordered alike. */
+export type SyncedTable = {
+  [Name in keyof Tables]: Tables[Name] extends { org_id: string; id: string; changed_seq: number }
+    ? Name
+    : never;
+}[keyof Tables];
+
+export type ColumnOf<Name extends SyncedTable> = keyof Tables[Name] & string;
+
+export interface ReadableTable<Name extends SyncedTable, Item> {
+  name: Name;
+  fromRow(keys: Keys, row: Tables[Name]): Item;
+}
+
+/** How one kind of record is kept. The statements themselves are the same for every kind. */
+export interface RecordTable<Name extends SyncedTable, Item> extends ReadableTable<Name, Item> {
+  toRow(keys: Keys, item: Item, changedSeq: number): Tables[Name];
+}
+
+type AnyColumns = Record<string, Record<string, unknown>>;
+
+/** The organisation's rows of a table that is only known by name. */
+export function selectRows<Name extends SyncedTable>(
+  scope: Scope,
+  name: Name,
+): SelectQueryBuilder<AnyColumns, string, Tables[Name]> {
+  const rows = scope.db.selectFrom(sql.table(name).as('record')).selectAll();
+  return (rows as unknown as SelectQueryBuilder<AnyColumns, string, Tables[Name]>).where(
+    'org_id',
+    '=',
+    scope.orgId,
+  );
+}
+
+/** The records whose `column` holds one of `values`. The column should lead an index. */
+export async function findRecords<Name extends SyncedTable, Item>(
+  scope: Scope,
+  table: ReadableTable<Name, Item>,
+  column: ColumnOf<Name>,
+  values: Iterable<string>,
+): Promise<Item[]> {
+  const wanted = [...values];
+  if (wanted.length === 0) return [];
+  const rows = await selectRows(scope, table.name)
+    .where(isOneOf(scope, column, wanted))
+    .execute();
+  return rows.map((row) => table.fromRow(scope, row as Tables[Name]));
+}
+
+export interface Changed<Item> {
+  item: Item;
+  seq: number;
+}
+
+/** Stores new records and overwrites changed ones. */
+export async function saveRecords<Name extends SyncedTable, Item>(
+  scope: Scope,
+  table: RecordTable<Name, Item>,
+  changes: readonly Changed<Item>[],
+): Promise<void> {
+  const rows = changes.map(({ item, seq }) => table.toRow(scope, item, seq));
+  if (!rows[0]) return;
+  const key = ['org_id', 'id'] as ColumnOf<Name>[];
+  const update = (Object.keys(rows[0]) as ColumnOf<Name>[]).filter((column) => !key.includes(column));
+  await insertRows(scope, table.name, rows as Insertable<Tables[Name]>[], { key, update });
+}
