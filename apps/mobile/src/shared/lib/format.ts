@@ -1,23 +1,19 @@
-import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { i18n } from '../i18n';
-
-/** An ISO 8601 text, or milliseconds since 1970. */
-type Moment = string | number;
+import { type Moment, siteWallClock } from './site-time';
 
 const MINUTE_MS = 60_000;
 const figures = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 3 });
 
 function inSiteZone(pattern: string): (at: Moment, timeZone: string) => string {
-  return (at, timeZone) => format(at, pattern, { in: tz(timeZone) });
+  return (at, timeZone) => format(siteWallClock(at, timeZone), pattern);
 }
 
 export const formatTime = inSiteZone('HH:mm');
 export const formatClock = inSiteZone('HH:mm:ss');
 export const formatDate = inSiteZone('d MMM yyyy');
 export const formatDateTime = inSiteZone('d MMM HH:mm');
-/** For an audit, which may be read years later in another zone. */
-export const formatTimestamp = inSiteZone("d MMM yyyy HH:mm:ss 'UTC'xxx");
+export const formatTimestamp = inSiteZone('d MMM yyyy HH:mm:ss');
 
 /** The time alone for today at the site; with the date for any other day. */
 export function formatWhen(at: Moment, timeZone: string, now: Moment = Date.now()): string {
