@@ -1,0 +1,88 @@
+import { readCargoType } from './cargo-type';
+import { isBlank, isLineNumber, wordsOf } from './cells';
+import { readFigure } from './figures';
+import { cellOf, DESCRIBING_FIELDS, type TableRow } from './layout';
+import { readUnit } from './units';
+import { isVehicleNumber, resemblesVehicleNumber } from './vehicle-number';
+
+export type RowKind =
+  | 'cargo'
+  | 'total'
+  /** A total if its figure adds up, otherwise cargo. Either way the manager is told. */
+  | 'total-or-cargo'
+  /** A title, section heading, page heading or footer. */
+  | 'caption'
+  /** Probably a caption, but it stands where cargo would, so it is not skipped in silence. */
+  | 'stray-text';
+
+const TOTAL_WORD = '(?:sub|grand|g)?totals?|ttl|sum|(?:zwischen|gesamt)?summe|gesamt|totaal|totale';
+const MENTIONS_TOTAL = new RegExp(`\\b(?:${TOTAL_WORD}|(?:carried|brought) (?:forward|fwd))\\b`, 'i');
+const TOTAL_LABEL_WORD = new RegExp(
+  `^(?:${TOTAL_WORD}|sub|grand|g|carried|brought|forward|fwd|page|port|pod|bl|all|this|of|no|cargo|qty|quantity|gross|net|weight|lines?|\\d+)$`,
+);
+const SURELY_TOTAL = /^(?:(?:sub|grand)[ -]?total|totals? ?(?:[:(-]|for\b|pod\b|port\b|b\/?l\b))|:$/i;
+
+const CAPTION_WORD =
+  '(?:page|continued|remarks?|notes?|n\\.?b|end of|printed|(?:prepared|checked|approved|issued|signed) by|signed|signature|master|chief officer|agent|vessel|m/?v|voy|voyage|date|pol|pod|port of \\w+|discharge port|b/?l no|e\\.? ?& ?o\\.?e)';
+const LABEL = new RegExp(`^${CAPTION_WORD}\\.?$|:$`, 'i');
+const CAPTION_START = new RegExp(`^\\W{0,9}${CAPTION_WORD}\\b|^[\\p{L} ./]{2,30}:`, 'iu');
+const PAGE_NUMBER = /\bpage:? \d/i;
+
+export function isCaption(cell: string): boolean {
+  return CAPTION_START.test(cell) || PAGE_NUMBER.test(cell);
+}
+
+/** Says what a row under a header is. Doubt goes to `cargo`, where a fault is reported and never lost. */
+export function kindOf(row: TableRow, next: TableRow): RowKind {
+  if (isVehicleNumber(cellOf(row, 'vin'))) return 'cargo';
+
+  const filled = row.cells.filter((cell) => !isBlank(cell) && /[\p{L}\d#]/u.test(cell));
+  const [first] = filled;
+  if (first === undefined) return 'caption';
+  const described = DESCRIBING_FIELDS.map((field) => cellOf(row, field)).filter(Boolean);
+  const label = filled.find((cell) => MENTIONS_TOTAL.test(cell));
+  const total = label === undefined ? null : kindOfTotal(row, label, described);
+  if (total) return total;
+  if (LABEL.test(first) && !(described.includes(first) && hasFigure(row))) return 'caption';
+
+  const vin = cellOf(row, 'vin');
+  if (resemblesVehicleNumber(vin) && (first === vin || !isCaption(first))) return 'cargo';
+  const lineNo = cellOf(row, 'lineNo');
+  if (described.length === 0 && !isLineNumber(lineNo) && filled.every(readFigure)) return 'total-or-cargo';
+  if (filled.length === 1) return kindOfLoneCell(first, described.length > 0 || vin !== '');
+  if (hasFigure(row)) return 'cargo';
+  // "2 Steel products" heads the items 2.1, 2.2 and so on.
+  if (isLineNumber(lineNo)) return cellOf(next, 'lineNo').startsWith(`${lineNo}.`) ? 'stray-text' : 'cargo';
+
+  if (isCaption(first) || filled.some((cell) => PAGE_NUMBER.test(cell))) {
+    return described.includes(first) && !first.includes(':') ? 'stray-text' : 'caption';
+  }
+  const saysSomething = described.length > 0 || vin || cellOf(row, 'quantity') || cellOf(row, 'cargoType');
+  return saysSomething ? 'cargo' : 'stray-text';
+}
+
+function hasFigure(row: TableRow): boolean {
+  return Boolean(readFigure(cellOf(row, 'quantity')) ?? readFigure(cellOf(row, 'weight')));
+}
+
+function kindOfLoneCell(cell: string, inCargoColumn: boolean): RowKind {
+  if (isCaption(cell) && (!inCargoColumn || /[:\d]/.test(cell))) return 'caption';
+  // A row pasted in with another delimiter arrives as one cell.
+  if (/^[^,;|]*([,;|])(?! ).*\1/.test(cell)) return 'cargo';
+  return inCargoColumn || /\d \S+ .*\d/.test(cell.slice(0, 200)) ? 'stray-text' : 'caption';
+}
+
+/** Null when the word is only part of a cargo row, as in "Total station" or a shipper named Total. */
+function kindOfTotal(row: TableRow, label: string, described: string[]): RowKind | null {
+  const numbered = isLineNumber(cellOf(row, 'lineNo'));
+  const inKeyColumn = label === cellOf(row, 'lineNo') || label === cellOf(row, 'billOfLading');
+  const namesGoods = described.some((cell) => !MENTIONS_TOTAL.test(cell) && !readFigure(cell));
+  if (inKeyColumn || label === cellOf(row, 'vin')) return 'total';
+  if (namesGoods || resemblesVehicleNumber(cellOf(row, 'vin'))) return null;
+
+  const onlyLabel = wordsOf(label).every((word) => TOTAL_LABEL_WORD.test(word) || readUnit(word));
+  if (onlyLabel || (SURELY_TOTAL.test(label) && !numbered)) return numbered ? 'total-or-cargo' : 'total';
+  if (numbered || readCargoType(cellOf(row, 'cargoType'))) return null;
+  if (!described.some((cell) => MENTIONS_TOTAL.test(cell)) || !hasFigure(row)) return 'total';
+  return cellOf(row, 'billOfLading') ? null : 'total-or-cargo';
+}
