@@ -1,5 +1,6 @@
 export * from './codes';
 export * from './contracts/accounts';
+export * from './contracts/administration';
 export * from './contracts/desk';
 export * from './contracts/failures';
 export * from './contracts/fields';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, labelSchema, nameSchema, plateSchema, weightKgSchema } from './fields';
+import { LIMITS } from './limits';
 
 export const roleSchema = z.enum(['operator', 'supervisor', 'manager']);
 export type Role = z.infer<typeof roleSchema>;
@@ -29,16 +30,20 @@ export type Profile = z.infer<typeof profileSchema>;
 export const identitySchema = z.object({ user: profileSchema, sites: z.array(siteSchema) });
 export type Identity = z.infer<typeof identitySchema>;
 
+/** Chosen by the device. It is stored as it is, so it holds no control characters or half pairs. */
+export const deviceIdSchema = nameSchema.regex(/^[^\p{Cc}\p{Cs}]+$/u);
+export const scannerTypeSchema = z.enum(['hardware', 'camera']);
+
 /** `POST /auth/login` */
 export const signInSchema = z.object({
   organisationCode: nameSchema,
   login: nameSchema,
-  password: z.string().min(1).max(1_024),
+  password: z.string().min(1).max(LIMITS.passwordLength),
   device: z
     .object({
-      id: nameSchema,
+      id: deviceIdSchema,
       model: labelSchema.default(''),
-      scannerType: z.enum(['hardware', 'camera']).default('camera'),
+      scannerType: scannerTypeSchema.default('camera'),
     })
     .optional(),
 });

@@ -1,0 +1,91 @@
+import Sqlite from 'better-sqlite3-multiple-ciphers';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteDatabase,
+  type SqliteStatement,
+  type TransactionSettings,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { RowBatch } from './bulk';
+import type { Connection, Tables } from './connection';
+
+const CACHED_STATEMENTS = 500;
+const PAGE_CACHE_KB = 48_000;
+const BUSY_TIMEOUT_MS = 10_000;
+
+/** Takes the write lock at once: a reader that later writes would fail against a command run beside the server. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
+/** SQLite can roll a schema change back, so a start-up killed mid-migration leaves nothing half made. */
+class TransactionalSchemaAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+function prepare(file: Sqlite.Database, sql: string): SqliteStatement {
+  const statement = file.prepare(sql);
+  return {
+    reader: statement.reader,
+    all: (parameters) => statement.all(parameters),
+    // An open iterator keeps its statement busy, so it cannot share the cached one.
+    iterate: (parameters) => file.prepare(sql).iterate(parameters),
+    run(parameters) {
+      const [batch] = parameters;
+      if (!(batch instanceof RowBatch)) return statement.run(parameters);
+      let changes = 0;
+      for (const row of batch.rows) changes += statement.run(row).changes;
+      return { changes, lastInsertRowid: 0 };
+    },
+  };
+}
+
+function connect(file: Sqlite.Database): Connection {
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: CACHED_STATEMENTS,
+    memoMethod: (sql) => prepare(file, sql),
+  });
+  const database: SqliteDatabase = {
+    close: () => file.close(),
+    prepare: (sql) => statements.memo(sql),
+    get inTransaction() {
+      return file.inTransaction;
+    },
+  };
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => new ImmediateDriver({ database });
+  dialect.createAdapter = () => new TransactionalSchemaAdapter();
+  return { engine: 'sqlite', db: new Kysely<Tables>({ dialect }) };
+}
+
+export function openEncryptedSqlite(path: string, key: Buffer): Connection {
+  const file = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
+  file.pragma(`key="x'${key.toString('hex')}'"`);
+  file.pragma('journal_mode=WAL');
+  // Anything less can acknowledge a scan that a power cut then takes back.
+  file.pragma('synchronous=FULL');
+  // Temporary files are not encrypted, so sorting must never spill to one.
+  file.pragma('temp_store=MEMORY');
+  file.pragma(`cache_size=-${PAGE_CACHE_KB}`);
+  return connect(file);
+}
+
+/** `image` is an earlier database's `snapshot()`: copying one is far quicker than migrating. */
+export function openMemorySqlite(image?: Buffer): Connection & { snapshot(): Buffer } {
+  const file = new Sqlite(image ?? ':memory:');
+  file.pragma('temp_store=MEMORY');
+  return { ...connect(file), snapshot: () => file.serialize() };
+}

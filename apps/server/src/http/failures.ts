@@ -1,0 +1,35 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { Failure } from '../failure';
+import { errorCode } from '../installation/setup-error';
+import { bodyTooLarge } from './request-body';
+
+// A busy, full or unreachable store: the system's codes, SQLite's, and PostgreSQL's classes 08, 40, 53 and 57.
+const PASSING_CODE =
+  /^(E(CONN|PIPE|TIMEDOUT|NOSPC|HOSTUNREACH|AI_AGAIN)|SQLITE_(BUSY|FULL|IOERR)|(08|40|53|57)...$)/;
+// The PostgreSQL client gives these no code.
+const PASSING_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+function toFailure(error: Error & { statusCode?: number }, request: FastifyRequest): Failure {
+  if (error instanceof Failure) return error;
+  if (error.statusCode === 413) return bodyTooLarge(request.routeOptions.bodyLimit);
+  if (error.statusCode === 415) return new Failure('unsupported_type');
+  if (error.statusCode && error.statusCode < 500) return new Failure('invalid_request');
+  const isPassing = PASSING_CODE.test(errorCode(error) ?? '') || PASSING_MESSAGE.test(error.message);
+  return new Failure(isPassing ? 'unavailable' : 'server_fault');
+}
+
+/** The one error handler: every failure leaves as `{code, message}`. */
+export function sendFailure(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message, retryAfterMs } = toFailure(error, request);
+  // The route's pattern, never the URL, whose query may hold a VIN or a plate.
+  const call = { method: request.method, route: request.routeOptions.url, status, code };
+  if (status >= 500 && !(error instanceof Failure)) {
+    // Not the whole error: a database's carries the values of the row.
+    request.log.error({ ...call, cause: errorCode(error), stack: error.stack }, 'request failed');
+  } else if (['bad_credentials', 'wrong_pin', 'pin_locked', 'device_revoked'].includes(code)) {
+    request.log.info({ ...call, address: request.ip }, 'request refused');
+  }
+  if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1_000));
+  reply.status(status).type('application/json').header('cache-control', 'no-store').send({ code, message });
+}
