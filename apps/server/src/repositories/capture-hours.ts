@@ -1,4 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { sql } from 'kysely';
 import { insertRows, isOneOf } from '../db/bulk';
 import type { Scope } from '../db/connection';
 import type { CaptureHourRow } from '../db/schema/desk';
@@ -69,4 +70,35 @@ function addInto(
   row.tickets += more.tickets;
   row.first_at = Math.min(row.first_at, more.first_at);
   row.last_at = Math.max(row.last_at, more.last_at);
+}
+
+export interface CaptureSum {
+  scans: number;
+  tickets: number;
+  firstAt: number;
+  lastAt: number;
+}
+
+export async function sumCaptures<By extends 'hour' | 'user_id'>(
+  scope: Scope,
+  by: By,
+  siteIds: string[],
+  hours: number[],
+): Promise<Map<CaptureHourRow[By], CaptureSum>> {
+  const group = sql.ref<CaptureHourRow[By]>(by);
+  const rows = await scope.db
+    .selectFrom('capture_hours')
+    .select(({ fn }) => [
+      fn.sum<number>('scans').as('scans'),
+      fn.sum<number>('tickets').as('tickets'),
+      fn.min('first_at').as('firstAt'),
+      fn.max('last_at').as('lastAt'),
+    ])
+    .select(group.as('key'))
+    .where('org_id', '=', scope.orgId)
+    .where(isOneOf(scope, 'hour', hours))
+    .where(isOneOf(scope, 'site_id', siteIds))
+    .groupBy(group)
+    .execute();
+  return new Map(rows.map(({ key, ...sum }) => [key as CaptureHourRow[By], sum]));
 }

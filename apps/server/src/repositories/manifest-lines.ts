@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { inLineUnits, KG_PER_TONNE, MEASURE_OF, type LinePlan, type ManifestLine } from '@port-tally/domain';
+import {
+  inLineUnits,
+  KG_PER_TONNE,
+  LIMITS,
+  MEASURE_OF,
+  type LinePlan,
+  type ManifestLine,
+} from '@port-tally/domain';
 import { insertRows, isOneOf, updateRows } from '../db/bulk';
 import { toFlag, type Scope } from '../db/connection';
 import type { ManifestCodeRow, ManifestLineRow } from '../db/schema/desk';
@@ -11,6 +18,8 @@ export interface PlacedLine {
   plan: LinePlan;
   /** Its place in the manifest's order; no two lines of a voyage share one. */
   position: number;
+  /** False when `lineNo` is only a row's position, which says nothing from one revision to the next. */
+  lineNoFromFile: boolean;
   /** The audit event of its last edit. Every line of one import shares it. */
   changedSeq: number;
 }
@@ -27,7 +36,7 @@ function toPlan({ sealer }: Scope, row: ManifestLineRow): LinePlan {
   };
 }
 
-export function toManifestLine(scope: Scope, row: ManifestLineRow): ManifestLine {
+function toManifestLine(scope: Scope, row: ManifestLineRow): ManifestLine {
   return Object.assign(toPlan(scope, row), { tallied: inLineUnits(row.cargo_type, row.tallied) });
 }
 
@@ -52,30 +61,48 @@ export async function readPlacedLines(scope: Scope, voyageId: string): Promise<P
   return rows.map((row) => ({
     plan: toPlan(scope, row),
     position: row.position,
+    lineNoFromFile: row.line_no_from_file === 1,
     changedSeq: row.changed_seq,
   }));
 }
 
-/** Lines on any voyage that may carry this code or end like it. The caller compares the text. */
-export async function findLinesLike(scope: Scope, code: string, limit: number): Promise<ManifestLine[]> {
+/** The voyage's stored counts by line, as `countTally` gives them. */
+export async function readLineCounts(
+  scope: Scope,
+  voyageId: string,
+  [first, last] = [0, Number.MAX_SAFE_INTEGER],
+): Promise<Map<string, number>> {
+  const rows = await scope.db
+    .selectFrom('manifest_lines')
+    .select(['id', 'tallied'])
+    .where('org_id', '=', scope.orgId)
+    .where('voyage_id', '=', voyageId)
+    .where((line) => line.between('position', first, last))
+    .where('tallied', '!=', 0)
+    .execute();
+  return new Map(rows.map(({ id, tallied }) => [id, tallied]));
+}
+
+export function withTally(plan: LinePlan, counts: ReadonlyMap<string, number>): ManifestLine {
+  return { ...plan, tallied: inLineUnits(plan.cargoType, counts.get(plan.id) ?? 0) };
+}
+
+/** Lines on any voyage that may carry this code or end like it, latest import first. The caller compares the text. */
+export async function findLinesLike(scope: Scope, code: string): Promise<ManifestLine[]> {
   const filed = await scope.db
     .selectFrom('manifest_codes')
     .select('line_id')
     .where('org_id', '=', scope.orgId)
     .where('code_hash', 'in', [codeHash(scope, code), endingHash(scope, code)])
-    .limit(limit)
+    .orderBy('line_id', 'desc')
+    .limit(LIMITS.pageSize)
     .execute();
-  return [
-    ...(
-      await findLines(
-        scope,
-        filed.map((row) => row.line_id),
-      )
-    ).values(),
-  ];
+  const ids = new Set(filed.map((row) => row.line_id));
+  const lines = await findLines(scope, ids);
+  return [...ids].flatMap((id) => lines.get(id) ?? []);
 }
 
-function toRow(scope: Scope, { plan, position, changedSeq }: PlacedLine): ManifestLineRow {
+function toRow(scope: Scope, { plan, position, lineNoFromFile, changedSeq }: PlacedLine): ManifestLineRow {
   const { lineNo, vin, chassisNo, containerNo, mark, billOfLading, port, description } = plan;
   const text: LineText = { lineNo, vin, chassisNo, containerNo, mark, billOfLading, port, description };
   return {
@@ -83,6 +110,7 @@ function toRow(scope: Scope, { plan, position, changedSeq }: PlacedLine): Manife
     id: plan.id,
     voyage_id: plan.voyageId,
     position,
+    line_no_from_file: toFlag(lineNoFromFile),
     cargo_type: plan.cargoType,
     expected_qty: plan.expectedQty,
     withdrawn: toFlag(plan.withdrawn),
@@ -135,10 +163,15 @@ export async function saveLines(
   );
   const places = moved.map(({ plan, position }) => ({ org_id: scope.orgId, id: plan.id, position }));
   await updateRows(scope, 'manifest_lines', ['org_id', 'id'], places);
-  await restateManifest(scope, voyageId);
+  await restateManifest(
+    scope,
+    voyageId,
+    edited.reduce((latest, line) => Math.max(latest, line.changedSeq), 0),
+  );
 }
 
-async function restateManifest(scope: Scope, voyageId: string): Promise<void> {
+/** `editSeq` is 0 when lines only moved, which leaves the voyage's plan as it was. */
+async function restateManifest(scope: Scope, voyageId: string, editSeq: number): Promise<void> {
   const byType = await scope.db
     .selectFrom('manifest_lines')
     .select(({ fn }) => ['cargo_type', fn.sum<number>('expected_qty').as('expected')])
@@ -156,6 +189,7 @@ async function restateManifest(scope: Scope, voyageId: string): Promise<void> {
       manifest_pieces: Math.round(sums.pieces),
       manifest_tonnes: Math.round(sums.tonnes * KG_PER_TONNE) / KG_PER_TONNE,
       manifest_version: randomUUID(),
+      changed_seq: editSeq || undefined,
     })
     .where('org_id', '=', scope.orgId)
     .where('id', '=', voyageId)

@@ -3,6 +3,7 @@ import { matchKey, type StoredVoyage, type VoyagePlan, type VoyageTotals } from 
 import { isOneOf } from '../db/bulk';
 import type { Scope } from '../db/connection';
 import type { VoyageRow } from '../db/schema/desk';
+import { toInstant } from '../db/times';
 
 type VoyageText = Pick<StoredVoyage, 'voyageNo' | 'vesselName'>;
 type VoyageCall = VoyageText & Pick<StoredVoyage, 'siteId' | 'direction'>;
@@ -10,7 +11,7 @@ type VoyageCall = VoyageText & Pick<StoredVoyage, 'siteId' | 'direction'>;
 /** What a manager decides about a voyage; the rest follows from its manifest and its tally. */
 export type VoyageDecisions = VoyageCall & Pick<StoredVoyage, 'id' | 'status' | 'typedTotals' | 'closedAt'>;
 
-export function toVoyage({ sealer }: Scope, row: VoyageRow): StoredVoyage {
+function toVoyage({ sealer }: Scope, row: VoyageRow): StoredVoyage {
   return {
     id: row.id,
     siteId: row.site_id,
@@ -30,7 +31,7 @@ export function toVoyage({ sealer }: Scope, row: VoyageRow): StoredVoyage {
       expectedTonnes: row.typed_tonnes,
     },
     manifestVersion: row.manifest_version,
-    closedAt: row.closed_at === null ? null : new Date(row.closed_at).toISOString(),
+    closedAt: toInstant(row.closed_at),
   };
 }
 
@@ -46,6 +47,38 @@ export async function findVoyages(scope: Scope, ids: Iterable<string>): Promise<
 
 export async function findVoyage(scope: Scope, id: string): Promise<StoredVoyage | undefined> {
   return (await findVoyages(scope, [id])).get(id);
+}
+
+/** Newest first, each with the number to page by. */
+export async function listVoyagesBefore(
+  scope: Scope,
+  filter: { siteIds: string[]; status?: StoredVoyage['status']; beforeSeq?: number; limit: number },
+): Promise<{ voyage: StoredVoyage; seq: number }[]> {
+  let query = scope.db
+    .selectFrom('voyages')
+    .selectAll()
+    .where('org_id', '=', scope.orgId)
+    .where(isOneOf(scope, 'site_id', filter.siteIds));
+  if (filter.status) query = query.where('status', '=', filter.status);
+  if (filter.beforeSeq) query = query.where('created_seq', '<', filter.beforeSeq);
+  const rows = await query.orderBy('created_seq', 'desc').limit(filter.limit).execute();
+  return rows.map((row) => ({ voyage: toVoyage(scope, row), seq: row.created_seq }));
+}
+
+export async function listVoyagesClosedBetween(
+  scope: Scope,
+  siteIds: string[],
+  from: number,
+  to: number,
+): Promise<StoredVoyage[]> {
+  const rows = await scope.db
+    .selectFrom('voyages')
+    .selectAll()
+    .where('org_id', '=', scope.orgId)
+    .where((voyage) => voyage.between('closed_at', from, to))
+    .where(isOneOf(scope, 'site_id', siteIds))
+    .execute();
+  return rows.map((row) => toVoyage(scope, row));
 }
 
 function callHash({ sealer }: Scope, { siteId, vesselName, voyageNo, direction }: VoyageCall): string {

@@ -1,6 +1,6 @@
 import type { CargoType, VoyagePlan } from '@port-tally/domain';
 import type { Flag } from '../connection';
-import { table, type SchemaStep } from './table';
+import { statements, table, type SchemaStep } from './table';
 
 export interface VoyageRow {
   org_id: string;
@@ -35,6 +35,7 @@ export interface ManifestLineRow {
   id: string;
   voyage_id: string;
   position: number;
+  line_no_from_file: Flag;
   cargo_type: CargoType;
   expected_qty: number;
   withdrawn: Flag;
@@ -81,7 +82,11 @@ export interface DeskTables {
   capture_hours: CaptureHourRow;
 }
 
+/** Without it, the feed of a quiet site would read through every other site's events. */
+const EVENTS_BY_SITE = 'create index audit_events_by_site on audit_events (org_id, site_id, seq)';
+
 export const deskSchema: SchemaStep[] = [
+  statements({ sqlite: [EVENTS_BY_SITE], postgres: [EVENTS_BY_SITE] }),
   table<VoyageRow>('voyages', {
     columns: {
       org_id: 'text',
@@ -110,7 +115,8 @@ export const deskSchema: SchemaStep[] = [
     indexes: [
       { on: ['org_id', 'call_hash'], unique: true },
       { on: ['org_id', 'site_id', 'changed_seq'] },
-      { on: ['org_id', 'status', 'closed_at'] },
+      { on: ['org_id', 'closed_at'] },
+      { on: ['org_id', 'status', 'created_seq'] },
       { on: ['org_id', 'created_seq'] },
     ],
   }),
@@ -120,6 +126,7 @@ export const deskSchema: SchemaStep[] = [
       id: 'text',
       voyage_id: 'text',
       position: 'integer',
+      line_no_from_file: 'flag',
       cargo_type: 'text',
       expected_qty: 'real',
       withdrawn: 'flag',

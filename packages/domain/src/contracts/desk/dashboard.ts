@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, pageQuerySchema, reasonSchema } from '../fields';
 import { LIMITS } from '../limits';
-import { weighTicketSchema } from '../records';
+import { scanSchema, weighTicketSchema } from '../records';
 import { storedVoyageSchema } from '../voyages';
 import { siteFilterSchema } from './planning';
 
@@ -29,12 +29,13 @@ const operatorActivitySchema = z.object({
 });
 export type OperatorActivity = z.infer<typeof operatorActivitySchema>;
 
-/** A ticket that did not reconcile. Its flags say why. */
-export const weighExceptionSchema = z.object({
-  ticket: weighTicketSchema,
+/** A ticket that did not reconcile, or the scan of a car that was on hold. Its flags say why. */
+export const raisedExceptionSchema = z.object({
+  ticket: weighTicketSchema.nullable(),
+  scan: scanSchema.nullable(),
   resolution: z.object({ userId: z.string().nullable(), at: z.string(), note: z.string() }).nullable(),
 });
-export type WeighException = z.infer<typeof weighExceptionSchema>;
+export type RaisedException = z.infer<typeof raisedExceptionSchema>;
 
 export const dashboardSchema = z.object({
   asOf: z.string(),
@@ -45,6 +46,8 @@ export const dashboardSchema = z.object({
   hourly: z.array(z.object({ hour: z.string(), ...captures })),
   /** The newest unresolved tickets, by plate. `counts.exceptions` counts them all. */
   exceptions: z.array(z.object({ plate: z.string(), tickets: z.array(weighTicketSchema) })),
+  /** The newest unresolved scans of cars that were on hold. They are exceptions too. */
+  holdBreaches: z.array(scanSchema),
   counts: z.object({
     openShifts: z.number(),
     openIncidents: z.number(),
@@ -63,7 +66,8 @@ export type ExceptionQuery = z.infer<typeof exceptionQuerySchema>;
 
 /** Names the tickets, not the plate, so that one which arrives meanwhile is not resolved unseen. */
 export const resolutionSchema = z.object({
-  ticketIds: z.array(idSchema).min(1).max(LIMITS.pageSize),
+  ticketIds: z.array(idSchema).max(LIMITS.pageSize).optional(),
+  scanIds: z.array(idSchema).max(LIMITS.pageSize).optional(),
   note: reasonSchema,
 });
 export type Resolution = z.infer<typeof resolutionSchema>;

@@ -54,7 +54,7 @@ export type DescribedEvent = z.infer<typeof describedEventSchema>;
 
 export const eventQuerySchema = siteFilterSchema.extend({
   since: cursorSchema.optional(),
-  /** With no `since`: start from this many of the newest events, not from the first. */
+  /** For a live view: skips all but this many of the newest events. Leave it out to miss none. */
   latest: z.coerce.number().int().min(0).max(LIMITS.pageSize).optional(),
   limit: pageQuerySchema.shape.limit,
   context: z.stringbool().default(false),

@@ -1,0 +1,93 @@
+import {
+  voyageProgress,
+  type CargoList,
+  type CargoListQuery,
+  type Incident,
+  type ListedCargo,
+  type ManifestLine,
+  type Scan,
+  type StoredVoyage,
+} from '@port-tally/domain';
+import { scopeOf, type ServerContext } from '../../context';
+import { readSnapshot } from '../../db/connection';
+import { findUnmanifestedScans } from '../../repositories/cargo-search';
+import { SCANS } from '../../repositories/cargo/scans';
+import type { Caller } from '../access';
+import { pageByKey } from '../paging';
+import { voyageFor } from '../voyages';
+import { byId, idsIn, linked, recordsById } from './links';
+import { lineProgress, readVoyageCargo } from './voyage-cargo';
+
+/** `key` orders the list: lines as on the manifest, records by capture time. */
+type Entry = ListedCargo & { key: string };
+
+const PLACE_DIGITS = 9;
+
+function lineEntries(lines: ManifestLine[], quantityOf: (line: ManifestLine) => number): Entry[] {
+  return lines.flatMap((line, place) => {
+    const quantity = quantityOf(line);
+    const key = String(place).padStart(PLACE_DIGITS, '0');
+    return quantity > 0 ? { key, id: line.id, quantity, line, scan: null, incident: null } : [];
+  });
+}
+
+function recordEntry({ id, capturedAt }: Scan | Incident, rest: Omit<ListedCargo, 'id'>): Entry {
+  return { key: capturedAt + id, id, ...rest };
+}
+
+function shortfallOn(voyage: StoredVoyage): (line: ManifestLine) => number {
+  // A ticket need not name its line, so a bulk line is never shown shorter than the voyage as a whole.
+  const tonnesLeft = voyageProgress(voyage).find(({ measure }) => measure === 'tonnes')?.remaining ?? 0;
+  return (line) => Math.min(lineProgress(line).remaining, line.cargoType === 'bulk' ? tonnesLeft : Infinity);
+}
+
+export async function listCargo(
+  context: ServerContext,
+  caller: Caller,
+  voyageId: string,
+  query: CargoListQuery,
+): Promise<CargoList> {
+  return readSnapshot(await scopeOf(context, caller), async (scope) => {
+    const voyage = await voyageFor(scope, caller, voyageId, 'read');
+    const { lines, incidents, strays } = await readVoyageCargo(
+      scope,
+      voyage,
+      await findUnmanifestedScans(scope, voyageId),
+    );
+    const linesById = byId(lines);
+    const scans = await recordsById(
+      scope,
+      SCANS,
+      idsIn(incidents, (incident) => incident.scanId),
+    );
+    const incidentEntry = (incident: Incident): Entry => {
+      const scan = linked(scans, incident.scanId);
+      const line = linked(linesById, incident.manifestLineId ?? scan?.manifestLineId);
+      return recordEntry(incident, { quantity: incident.quantity, line, scan, incident });
+    };
+
+    const missing = lineEntries(lines, shortfallOn(voyage));
+    const excess = lineEntries(lines, (line) => lineProgress(line).overBy);
+    const unmanifested = strays.map((stray) =>
+      recordEntry(stray.scan, { ...stray, line: null, incident: null }),
+    );
+    const held = incidents
+      .filter(({ category, status }) => category === 'hold' && status === 'open')
+      .map(incidentEntry);
+    const damaged = incidents.filter(({ category }) => category === 'damage').map(incidentEntry);
+
+    const wanted = { missing, excess, unmanifested, held, damaged }[query.list];
+    const { items, next } = pageByKey(wanted, query, ({ key }) => key, 'ascending');
+    return {
+      items: items.map(({ key, ...listed }) => listed),
+      next,
+      counts: {
+        missing: missing.length,
+        excess: excess.length,
+        unmanifested: unmanifested.length,
+        held: held.length,
+        damaged: damaged.length,
+      },
+    };
+  });
+}
