@@ -120,6 +120,7 @@ export const weighingSchema = z.object({
   source: weightSourceSchema,
   rawFrame: z.string().nullable(),
   status: z.enum(['open', 'closed', 'void']),
+  voidReason: z.string().optional(),
 });
 export type Weighing = z.infer<typeof weighingSchema>;
 
@@ -144,6 +145,7 @@ export const weighTicketSchema = z.object({
   witnessUserId: z.string().nullable(),
   /** Only `confirmed` counts. A `rival` names a weighing that an earlier ticket had closed. */
   status: z.enum(['confirmed', 'awaiting-witness', 'rival', 'void']),
+  voidReason: z.string().optional(),
   scanId: z.string().nullable(),
   manifestLineId: z.string().nullable(),
   photoIds: z.array(z.string()),

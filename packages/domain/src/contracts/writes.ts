@@ -57,7 +57,7 @@ export const WRITE_RECORDS = {
     value: z.string().max(LIMITS.codeLength),
     entry: scanEntrySchema.default('hardware'),
     /** Heeded only where the code does not settle the line: see `settleLine`. */
-    manifestLineId: link,
+    manifestLineId: link.catch(null),
     holdPosition: labelSchema.default(''),
     quantity: quantitySchema.default(1),
     driverId: link,
@@ -145,3 +145,8 @@ export const writeEnvelopeSchema = z.object({
   record: z.unknown(),
 });
 export type WriteEnvelope = z.infer<typeof writeEnvelopeSchema>;
+
+/** A write whose record has passed the schema for its kind. */
+export type Write = {
+  [Kind in WriteKind]: { writeId: string; kind: Kind; record: WriteRecord<Kind> };
+}[WriteKind];

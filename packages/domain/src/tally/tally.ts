@@ -77,3 +77,15 @@ function countTickets({ lines, scans, tickets }: TallyRecords, { totals, byLine 
 function addTo(sums: Map<string, number>, id: string | null, amount: number): void {
   if (id) sums.set(id, (sums.get(id) ?? 0) + amount);
 }
+
+/** What must be added to `before` to reach `after`. Any figure may be negative. */
+export function tallyDifference(after: Tally, before: Tally): Tally {
+  const totals = { ...after.totals };
+  for (const total of Object.keys(totals) as (keyof VoyageTotals)[]) totals[total] -= before.totals[total];
+  const byLine = new Map(after.byLine);
+  for (const [lineId, count] of before.byLine) {
+    if (byLine.get(lineId) === count) byLine.delete(lineId);
+    else addTo(byLine, lineId, -count);
+  }
+  return { totals, byLine };
+}

@@ -1,4 +1,5 @@
 import type { Correction, Incident, Scan, Weighing, WeighTicket } from '@port-tally/domain';
+import type { Flag } from '../connection';
 import { table, type SchemaStep } from './table';
 
 // Captured work. Handhelds choose the ids, so every key starts with the organisation.
@@ -37,6 +38,8 @@ export interface ScanRow extends CaptureRow {
   quantity: number;
   driver_id: string | null;
   photo_ids: string;
+  /** Still exactly what its handheld sent, so that handheld need not pull it back. */
+  as_sent: Flag;
 }
 
 export interface CorrectionRow extends CaptureRow {
@@ -114,7 +117,11 @@ export const recordSchema: SchemaStep[] = [
   table<ShiftRow>('shifts', {
     columns: { ...recordColumns, started_at: 'integer', ended_at: 'integer?' },
     key: ['org_id', 'id'],
-    indexes: [{ on: ['org_id', 'voyage_id', 'changed_seq'] }, { on: ['org_id', 'site_id', 'changed_seq'] }],
+    indexes: [
+      { on: ['org_id', 'voyage_id', 'changed_seq'] },
+      { on: ['org_id', 'site_id', 'changed_seq'] },
+      { on: ['org_id', 'site_id', 'ended_at'] },
+    ],
   }),
   table<ScanRow>('scans', {
     columns: {
@@ -128,6 +135,7 @@ export const recordSchema: SchemaStep[] = [
       quantity: 'integer',
       driver_id: 'text?',
       photo_ids: 'text',
+      as_sent: 'flag',
     },
     key: ['org_id', 'id'],
     indexes: [
@@ -157,7 +165,7 @@ export const recordSchema: SchemaStep[] = [
       { on: ['org_id', 'voyage_id', 'changed_seq'] },
       { on: ['org_id', 'site_id', 'changed_seq'] },
       { on: ['org_id', 'site_id', 'status', 'changed_seq'] },
-      { on: ['org_id', 'plate_hash'] },
+      { on: ['org_id', 'plate_hash', 'captured_at'] },
     ],
   }),
   table<TicketRow>('tickets', {
@@ -182,10 +190,12 @@ export const recordSchema: SchemaStep[] = [
     indexes: [
       { on: ['org_id', 'voyage_id', 'changed_seq'] },
       { on: ['org_id', 'site_id', 'status', 'changed_seq'] },
-      { on: ['org_id', 'plate_hash'] },
+      { on: ['org_id', 'plate_hash', 'captured_at'] },
       { on: ['org_id', 'ticket_no_hash'] },
+      { on: ['org_id', 'site_id', 'changed_seq'] },
+      whereSet('weighing_id'),
       whereSet('scan_id'),
-      whereSet('manifest_line_id'),
+      { ...whereSet('manifest_line_id'), on: ['org_id', 'manifest_line_id', 'captured_at'] },
     ],
   }),
   table<IncidentRow>('incidents', {

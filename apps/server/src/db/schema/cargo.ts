@@ -72,34 +72,11 @@ export interface ExceptionRow {
   sealed: Buffer | null;
 }
 
-/** One person's work in one hour of capture time, so the dashboard never counts scans. */
-export interface OperatorHourRow {
-  org_id: string;
-  site_id: string;
-  hour: number;
-  user_id: string;
-  scans: number;
-  tickets: number;
-  last_scan_at: number | null;
-  device_id: string;
-}
-
-export interface DeviceReportRow {
-  org_id: string;
-  device_id: string;
-  user_id: string;
-  contacted_at: number;
-  battery_level: number | null;
-  queue_length: number;
-  refused_count: number;
-}
-
-/** What is known of a handheld's clocks during one launch of the app, under one author. */
+/** What is known of a handheld's clocks during one launch of the app. */
 export interface LaunchRow {
   org_id: string;
   device_id: string;
-  user_id: string;
-  launch_id: string;
+  launch_hash: string;
   /** The true time at which the launch's monotonic clock read `monotonic_ms`. */
   seen_at: number;
   monotonic_ms: number;
@@ -114,8 +91,6 @@ export interface CargoTables extends RecordTables {
   write_receipts: WriteReceiptRow;
   held_writes: HeldWriteRow;
   exceptions: ExceptionRow;
-  operator_hours: OperatorHourRow;
-  device_reports: DeviceReportRow;
   launches: LaunchRow;
 }
 
@@ -195,42 +170,16 @@ export const cargoSchema: SchemaStep[] = [
     key: ['org_id', 'id'],
     indexes: [{ on: ['org_id', 'site_id', 'resolved_at', 'raised_seq'] }, { on: ['org_id', 'entity_id'] }],
   }),
-  table<OperatorHourRow>('operator_hours', {
-    columns: {
-      org_id: 'text',
-      site_id: 'text',
-      hour: 'integer',
-      user_id: 'text',
-      scans: 'integer',
-      tickets: 'integer',
-      last_scan_at: 'integer?',
-      device_id: 'text',
-    },
-    key: ['org_id', 'site_id', 'hour', 'user_id'],
-  }),
-  table<DeviceReportRow>('device_reports', {
-    columns: {
-      org_id: 'text',
-      device_id: 'text',
-      user_id: 'text',
-      contacted_at: 'integer',
-      battery_level: 'real?',
-      queue_length: 'integer',
-      refused_count: 'integer',
-    },
-    key: ['org_id', 'device_id'],
-  }),
   table<LaunchRow>('launches', {
     columns: {
       org_id: 'text',
       device_id: 'text',
-      user_id: 'text',
-      launch_id: 'text',
+      launch_hash: 'text',
       seen_at: 'integer',
       monotonic_ms: 'real',
       skew_ms: 'integer',
       last_write_at: 'integer?',
     },
-    key: ['org_id', 'device_id', 'user_id', 'launch_id'],
+    key: ['org_id', 'device_id', 'launch_hash'],
   }),
 ];

@@ -1,6 +1,6 @@
 import type { Driver } from '@port-tally/domain';
+import type { Scope } from '../../db/connection';
 import type { ReadableTable, RecordTable } from './record-table';
-import type { Keys } from './row-parts';
 
 export interface StoredDriver extends Driver {
   siteId: string;
@@ -8,7 +8,7 @@ export interface StoredDriver extends Driver {
   erasedAt: number | null;
 }
 
-export function licenceDigest({ sealer }: Keys, licenceIdHash: string): string {
+export function licenceDigest({ sealer }: Scope, licenceIdHash: string): string {
   return sealer.lookup('licence', licenceIdHash.toLowerCase());
 }
 
@@ -24,8 +24,8 @@ export const DRIVERS: ReadableTable<'drivers', Driver> = {
 
 export const STORED_DRIVERS: RecordTable<'drivers', StoredDriver> = {
   name: 'drivers',
-  fromRow: (keys, row) => ({
-    ...DRIVERS.fromRow(keys, row),
+  fromRow: (scope, row) => ({
+    ...DRIVERS.fromRow(scope, row),
     siteId: row.site_id,
     licenceDigest: row.licence_digest,
     erasedAt: row.erased_at,

@@ -1,4 +1,5 @@
 import type { Incident } from '@port-tally/domain';
+import type { Scope } from '../../db/connection';
 import type { RecordTable } from './record-table';
 import { captureFromRow, captureToRow, toList } from './row-parts';
 
@@ -17,8 +18,8 @@ export const INCIDENTS: RecordTable<'incidents', Incident> = {
     status: row.status,
     releasedBy: row.released_by,
   }),
-  toRow: (keys, { note, closingNote, ...incident }, changedSeq) => ({
-    ...captureToRow(keys, incident, changedSeq),
+  toRow: (scope, { note, closingNote, ...incident }, changedSeq) => ({
+    ...captureToRow(scope, incident, changedSeq),
     voyage_id: incident.voyageId,
     shift_id: incident.shiftId,
     category: incident.category,
@@ -28,6 +29,18 @@ export const INCIDENTS: RecordTable<'incidents', Incident> = {
     quantity: incident.quantity,
     released_by: incident.releasedBy,
     photo_ids: incident.photoIds.join(' '),
-    sealed: keys.sealer.seal('incidents', incident.id, { note, closingNote }),
+    sealed: scope.sealer.seal('incidents', incident.id, { note, closingNote }),
   }),
 };
+
+export async function findOpenHolds(scope: Scope, siteId: string): Promise<Incident[]> {
+  const rows = await scope.db
+    .selectFrom('incidents')
+    .selectAll()
+    .where('org_id', '=', scope.orgId)
+    .where('site_id', '=', siteId)
+    .where('status', '=', 'open')
+    .where('category', '=', 'hold')
+    .execute();
+  return rows.map((row) => INCIDENTS.fromRow(scope, row));
+}

@@ -1,10 +1,10 @@
 import type { Photo } from '@port-tally/domain';
+import { toInstant } from '../../db/times';
 import type { RecordTable } from './record-table';
-import { toInstant } from './row-parts';
 
 export const PHOTOS: RecordTable<'photos', Photo> = {
   name: 'photos',
-  fromRow: (_keys, row) => ({
+  fromRow: (_scope, row) => ({
     id: row.id,
     siteId: row.site_id,
     voyageId: row.voyage_id,

@@ -1,7 +1,6 @@
 import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
 import { insertRows, isOneOf } from '../../db/bulk';
 import type { Scope, Tables } from '../../db/connection';
-import type { Keys } from './row-parts';
 
 /** The tables that handhelds pull from, all keyed and ordered alike. */
 export type SyncedTable = {
@@ -14,12 +13,12 @@ export type ColumnOf<Name extends SyncedTable> = keyof Tables[Name] & string;
 
 export interface ReadableTable<Name extends SyncedTable, Item> {
   name: Name;
-  fromRow(keys: Keys, row: Tables[Name]): Item;
+  fromRow(scope: Scope, row: Tables[Name]): Item;
 }
 
 /** How one kind of record is kept. The statements themselves are the same for every kind. */
 export interface RecordTable<Name extends SyncedTable, Item> extends ReadableTable<Name, Item> {
-  toRow(keys: Keys, item: Item, changedSeq: number): Tables[Name];
+  toRow(scope: Scope, item: Item, changedSeq: number): Tables[Name];
 }
 
 type AnyColumns = Record<string, Record<string, unknown>>;

@@ -1,6 +1,9 @@
 import type { Shift } from '@port-tally/domain';
+import type { Scope } from '../../db/connection';
+import { toInstant } from '../../db/times';
+import { userNames } from '../users';
 import type { RecordTable } from './record-table';
-import { toInstant, toList } from './row-parts';
+import { toList } from './row-parts';
 
 /** The name stays with the account, so that erasing a user leaves none behind. */
 export type StoredShift = Omit<Shift, 'userName'>;
@@ -33,3 +36,13 @@ export const SHIFTS: RecordTable<'shifts', StoredShift> = {
     sealed: sealer.seal('shifts', shift.id, { handoverNote, counts }),
   }),
 };
+
+/** Looks up the clerks of `shifts` at once, and gives a function that adds the name to each. */
+export async function nameShifts(
+  scope: Scope,
+  shifts: readonly StoredShift[],
+): Promise<(shift: StoredShift) => Shift> {
+  const userIds = [...new Set(shifts.map(({ userId }) => userId))];
+  const names = userIds.length > 0 ? await userNames(scope, userIds) : undefined;
+  return (shift) => ({ ...shift, userName: names?.get(shift.userId) ?? '' });
+}

@@ -1,12 +1,13 @@
 import type { Weighing, WeighTicket } from '@port-tally/domain';
+import { codeHash, plateHash } from '../code-hashes';
 import type { RecordTable } from './record-table';
-import { captureFromRow, captureToRow, plateHash, ticketNoHash, toList } from './row-parts';
+import { captureFromRow, captureToRow, toList } from './row-parts';
 
 export const WEIGHINGS: RecordTable<'weighings', Weighing> = {
   name: 'weighings',
   fromRow: ({ sealer }, row) => ({
     ...captureFromRow(row),
-    ...sealer.open<Pick<Weighing, 'truckPlate' | 'rawFrame'>>('weighings', row.id, row.sealed),
+    ...sealer.open<Pick<Weighing, 'truckPlate' | 'rawFrame' | 'voidReason'>>('weighings', row.id, row.sealed),
     voyageId: row.voyage_id,
     shiftId: row.shift_id,
     pass: row.pass,
@@ -14,20 +15,20 @@ export const WEIGHINGS: RecordTable<'weighings', Weighing> = {
     source: row.source,
     status: row.status,
   }),
-  toRow: (keys, { truckPlate, rawFrame, ...weighing }, changedSeq) => ({
-    ...captureToRow(keys, weighing, changedSeq),
+  toRow: (scope, { truckPlate, rawFrame, voidReason, ...weighing }, changedSeq) => ({
+    ...captureToRow(scope, weighing, changedSeq),
     voyage_id: weighing.voyageId,
     shift_id: weighing.shiftId,
-    plate_hash: plateHash(keys, truckPlate),
+    plate_hash: plateHash(scope, truckPlate),
     pass: weighing.pass,
     kg: weighing.kg,
     source: weighing.source,
     status: weighing.status,
-    sealed: keys.sealer.seal('weighings', weighing.id, { truckPlate, rawFrame }),
+    sealed: scope.sealer.seal('weighings', weighing.id, { truckPlate, rawFrame, voidReason }),
   }),
 };
 
-type TicketText = Pick<WeighTicket, 'ticketNo' | 'truckPlate' | 'grossFrame' | 'tareFrame'>;
+type TicketText = Pick<WeighTicket, 'ticketNo' | 'truckPlate' | 'grossFrame' | 'tareFrame' | 'voidReason'>;
 
 export const TICKETS: RecordTable<'tickets', WeighTicket> = {
   name: 'tickets',
@@ -48,12 +49,12 @@ export const TICKETS: RecordTable<'tickets', WeighTicket> = {
     manifestLineId: row.manifest_line_id,
     photoIds: toList(row.photo_ids),
   }),
-  toRow: (keys, { ticketNo, truckPlate, grossFrame, tareFrame, ...ticket }, changedSeq) => ({
-    ...captureToRow(keys, ticket, changedSeq),
+  toRow: (scope, { ticketNo, truckPlate, grossFrame, tareFrame, voidReason, ...ticket }, changedSeq) => ({
+    ...captureToRow(scope, ticket, changedSeq),
     voyage_id: ticket.voyageId,
     shift_id: ticket.shiftId,
-    ticket_no_hash: ticketNoHash(keys, ticketNo),
-    plate_hash: plateHash(keys, truckPlate),
+    ticket_no_hash: codeHash(scope, ticketNo),
+    plate_hash: plateHash(scope, truckPlate),
     gross_kg: ticket.grossKg,
     tare_kg: ticket.tareKg,
     net_kg: ticket.netKg,
@@ -65,6 +66,12 @@ export const TICKETS: RecordTable<'tickets', WeighTicket> = {
     scan_id: ticket.scanId,
     manifest_line_id: ticket.manifestLineId,
     photo_ids: ticket.photoIds.join(' '),
-    sealed: keys.sealer.seal('tickets', ticket.id, { ticketNo, truckPlate, grossFrame, tareFrame }),
+    sealed: scope.sealer.seal('tickets', ticket.id, {
+      ticketNo,
+      truckPlate,
+      grossFrame,
+      tareFrame,
+      voidReason,
+    }),
   }),
 };

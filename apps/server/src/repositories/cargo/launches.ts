@@ -1,0 +1,65 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+import { insertRows } from '../../db/bulk';
+import type { Scope } from '../../db/connection';
+
+/** What a handheld's two clocks read at one known moment of one launch of the app. */
+export interface Launch {
+  seenAt: number;
+  monotonicMs: number;
+  /** How far behind the device's clock was; 0 when it was near enough. */
+  skewMs: number;
+  lastWriteAt: number | null;
+}
+
+/** Handhelds keep acknowledged writes for a week; after that a launch is rarely heard of again. */
+const KEPT_MS = 2 * millisecondsInWeek;
+
+/** A launch id is the device's own text, so it is stored as a hash. */
+export function launchHash({ sealer }: Scope, launchId: string): string {
+  return sealer.lookup('launch', launchId);
+}
+
+/** Keyed by `launchHash`. */
+export async function findLaunches({ db, orgId }: Scope, deviceId: string): Promise<Map<string, Launch>> {
+  const rows = await db
+    .selectFrom('launches')
+    .select([
+      'launch_hash',
+      'seen_at as seenAt',
+      'monotonic_ms as monotonicMs',
+      'skew_ms as skewMs',
+      'last_write_at as lastWriteAt',
+    ])
+    .where('org_id', '=', orgId)
+    .where('device_id', '=', deviceId)
+    .execute();
+  return new Map(rows.map(({ launch_hash, ...launch }) => [launch_hash, launch]));
+}
+
+export async function saveLaunches(
+  scope: Scope,
+  deviceId: string,
+  launches: ReadonlyMap<string, Launch>,
+  now: number,
+): Promise<void> {
+  if (launches.size === 0) return;
+  await scope.db
+    .deleteFrom('launches')
+    .where('org_id', '=', scope.orgId)
+    .where('device_id', '=', deviceId)
+    .where('seen_at', '<', now - KEPT_MS)
+    .execute();
+  const rows = Array.from(launches, ([launchId, launch]) => ({
+    org_id: scope.orgId,
+    device_id: deviceId,
+    launch_hash: launchHash(scope, launchId),
+    seen_at: launch.seenAt,
+    monotonic_ms: launch.monotonicMs,
+    skew_ms: launch.skewMs,
+    last_write_at: launch.lastWriteAt,
+  }));
+  await insertRows(scope, 'launches', rows, {
+    key: ['org_id', 'device_id', 'launch_hash'],
+    update: ['seen_at', 'monotonic_ms', 'skew_ms', 'last_write_at'],
+  });
+}

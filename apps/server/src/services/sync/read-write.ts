@@ -1,0 +1,67 @@
+import {
+  isVin,
+  LIMITS,
+  readCode,
+  WRITE_FORMAT,
+  WRITE_RECORDS,
+  writeEnvelopeSchema,
+  type RefusedCode,
+  type Write,
+  type WriteEnvelope,
+  type WriteKind,
+  type WriteRecord,
+} from '@port-tally/domain';
+
+/** `sentId` is the write's id as it was spelled, which is how the sender will look for it in the reply. */
+export type ReadWrite =
+  | { sentId: string; write: Write; envelope: WriteEnvelope; reread: boolean; refusal?: never }
+  | { sentId: string; write?: never; refusal: RefusedCode };
+
+function isKind(kind: string): kind is WriteKind {
+  return Object.hasOwn(WRITE_RECORDS, kind);
+}
+
+function sentIdOf(sent: unknown): string {
+  const id = typeof sent === 'object' && sent !== null && 'writeId' in sent ? sent.writeId : null;
+  return typeof id === 'string' ? id.slice(0, LIMITS.nameLength) : '';
+}
+
+/** The server reads every code for itself, so a licence's payload goes no further whatever it was labelled. */
+function readScanCode(scan: WriteRecord<'scan'>): Pick<WriteRecord<'scan'>, 'codeType' | 'value'> {
+  if (scan.codeType === 'vin' && isVin(scan.value)) return scan;
+  if (scan.codeType === 'licence') return { codeType: 'licence', value: '' };
+  const reading = readCode(scan.value) ?? { codeType: 'qr', value: '' };
+  const value = reading.codeType === 'licence' ? '' : reading.value;
+  return { codeType: scan.entry === 'picked' && scan.codeType === 'qr' ? 'qr' : reading.codeType, value };
+}
+
+/** Checks one write on its own, so that a bad one never fails its batch. */
+export function readWrite(sent: unknown): ReadWrite {
+  const sentId = sentIdOf(sent);
+  const envelope = writeEnvelopeSchema.safeParse(sent).data;
+  if (envelope && envelope.format > WRITE_FORMAT) return { sentId, refusal: 'newer_format' };
+  if (!envelope || !isKind(envelope.kind)) return { sentId, refusal: 'invalid_write' };
+
+  const { data: record, error } = WRITE_RECORDS[envelope.kind].safeParse(envelope.record);
+  if (error) {
+    const tooMany = error.issues.some(({ code, path }) => code === 'too_big' && path[0] === 'photoIds');
+    return { sentId, refusal: tooMany ? 'too_many_photos' : 'invalid_write' };
+  }
+
+  const write = { writeId: envelope.writeId, kind: envelope.kind, record } as Write;
+  if (write.kind !== 'scan') return { sentId, write, envelope, reread: false };
+  const scan = write.record;
+  const { codeType, value } = readScanCode(scan);
+  if (codeType !== 'licence' && value === '' && !scan.manifestLineId)
+    return { sentId, refusal: 'invalid_write' };
+  const reread = codeType !== scan.codeType || value !== scan.value;
+  if (reread) write.record = { ...scan, codeType, value };
+  return { sentId, write, envelope, reread };
+}
+
+/** When the handheld says that the write was made. */
+export function claimedTime({ kind, record }: Write): string | undefined {
+  if (kind === 'shift') return record.startedAt;
+  if (kind === 'shift-close') return record.endedAt;
+  return kind === 'photo' ? record.takenAt : record.capturedAt;
+}

@@ -1,0 +1,47 @@
+import type { SyncReply, SyncRequest } from '@port-tally/domain';
+import { scopeOf, type ServerContext } from '../../context';
+import type { Scope } from '../../db/connection';
+import { findLaunches, launchHash } from '../../repositories/cargo/launches';
+import { recordDeviceContact } from '../../repositories/devices';
+import type { UserCaller } from '../access';
+import { deviceStanding } from '../devices';
+import { commitBatch, type Batch } from './commit-batches';
+import { pullChanges } from './pull';
+import { readWrite } from './read-write';
+
+/** A handheld that only asks for news waits for no writer, once its launch's clocks are on record. */
+async function needsCommit(scope: Scope, { caller, writes, report }: Batch): Promise<boolean> {
+  if (writes.length > 0) return true;
+  return (
+    report !== undefined &&
+    !(await findLaunches(scope, caller.deviceId)).has(launchHash(scope, report.launchId))
+  );
+}
+
+/** One round trip for both directions: stores the writes, then reads what changed. */
+export async function sync(
+  context: ServerContext,
+  caller: UserCaller,
+  request: SyncRequest,
+): Promise<SyncReply> {
+  const { report, resent, pull } = request;
+  const batch = {
+    caller,
+    report,
+    resent,
+    receivedAt: context.clock.now(),
+    writes: request.writes.map(readWrite),
+  };
+  const scope = await scopeOf(context, caller);
+
+  let results: SyncReply['results'] = [];
+  if (await needsCommit(scope, batch)) results = await commitBatch(context, batch);
+  else await recordDeviceContact(scope, caller, batch.receivedAt, report);
+
+  return {
+    results,
+    epoch: context.installation.epoch,
+    standing: await deviceStanding(scope, caller),
+    pulled: pull && (await pullChanges(context, scope, caller, pull)),
+  };
+}
