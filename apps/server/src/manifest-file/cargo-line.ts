@@ -3,7 +3,7 @@ import { readCargoType } from './cargo-type';
 import type { NumberStyle } from './figures';
 import { cellOf, DESCRIBING_FIELDS } from './layout';
 import { readQuantity } from './quantity';
-import { quoted, type Findings, type ManifestFileLine, type Read } from './result';
+import { quoted, quotedRow, type Findings, type ManifestFileLine, type Read } from './result';
 import type { Entry } from './table';
 import { readUnit } from './units';
 import { readVehicleNumber, type VehicleNumber } from './vehicle-number';
@@ -92,7 +92,7 @@ function descriptionOf(entry: Entry): Read<string> {
   if (hasVin || cellOf(entry, 'cargoType') || DESCRIBING_FIELDS.some((field) => cellOf(entry, field)))
     return { value };
   return {
-    error: `The row ${quoted(cells.join(' ').trim())} has no VIN, description or mark in its columns.`,
+    error: `The row ${quotedRow(cells)} has no VIN, description or mark in its columns.`,
   };
 }
 

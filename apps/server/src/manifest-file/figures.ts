@@ -16,6 +16,7 @@ export interface NumberStyle {
   mixed: boolean;
 }
 
+const WHOLE = /^\d{1,15}$/;
 const NUMBER_AND_UNIT = /^\+?([.,]?\d[\d.,'’ ]{0,30})([\p{L}(].{0,20})?$/u;
 const WITH_POINT = /^(\d*|[1-9]\d{0,2}(?:[,'’ ]\d{3})+)(?:\.(\d*))?$/;
 const WITH_COMMA = /^(\d*|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d+))?$/;
@@ -27,6 +28,7 @@ function valueOf(digits: string, notation: RegExp): number | null {
 
 /** Null unless the cell is a number, with or without a known unit after it. */
 export function readFigure(text: string): Figure | null {
+  if (WHOLE.test(text)) return { text, unit: null, point: Number(text), comma: Number(text) };
   const [, digits, suffix = ''] = NUMBER_AND_UNIT.exec(text) ?? [];
   const unit = readUnit(suffix);
   if (digits === undefined || (suffix && !unit && !/^nos?\.?$/i.test(suffix))) return null;

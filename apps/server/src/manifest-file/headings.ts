@@ -1,3 +1,4 @@
+import { isVin } from '@port-tally/domain';
 import { readCargoType } from './cargo-type';
 import { isLineNumber, wordsOf } from './cells';
 import { readFigure } from './figures';
@@ -44,8 +45,10 @@ const isFigure = (cell: string): boolean => readFigure(cell) !== null;
 const isCargoType = (cell: string): boolean => readCargoType(cell) !== null;
 const counted = (things: string): string => `${STATED}(?:(?:no|${QTY})(?:of|in)?${things}+|${things}${QTY})`;
 
+type Spelling = [Field, string, Meaning['provenBy']?];
+
 /** Patterns are matched against a heading's words run together, best first. */
-const SPELLINGS: [Field, string, Meaning['provenBy']?][] = [
+const SPELLINGS: Spelling[] = [
   [
     'vin',
     `(?:vehicle|car|unit|full|serial(?:no)?)?${CHASSIS}(?:(?:or|and)?(?:${CHASSIS}|serial(?:no)?)){0,2}`,
@@ -73,7 +76,10 @@ const SPELLINGS: [Field, string, Meaning['provenBy']?][] = [
     'pod|portof(?:disch(?:arge|arging)?|unloading)|(?:d|dis|disch|discharge|discharging|unloading)port',
   ],
   ['port', '(?:portof|final)?dest(?:ination)?(?:port)?|discharge|port'],
-  ['description', `(?:cargo|goods|item|commodity|product|material|vehicle|unit)?${DESCRIPTION}(?:of[a-z]+)?`],
+  [
+    'description',
+    `(?:cargo|goods|item|commodity|product|material|vehicle|unit)?${DESCRIPTION}(?:of(?:goods|cargo))?`,
+  ],
   [
     'description',
     '(?:cargo|goods|commodity|product|item)(?:name|details)|(?:name|nature)of(?:goods|cargo|commodity)',
@@ -103,7 +109,18 @@ const SPELLINGS: [Field, string, Meaning['provenBy']?][] = [
   ['description', 'items?|vehicle|article|details'],
 ];
 
-const PATTERNS = SPELLINGS.map(([field, spelling, provenBy], rank) => ({
+/** These rank last, so that a column with a usual heading is read before them. */
+const LOOSE_SPELLINGS: Spelling[] = [
+  ['vin', '(?!.*list).*(?:vin|chassis|frame|serial|ident).*|(?:unit|vehicle|cargo)(?:id|no)', isVin],
+  ['description', '.{0,20}description.{0,30}'],
+  [
+    'quantity',
+    `(?:load(?:ing|ed)?|order(?:ed)?|invoiced?|ship(?:ping|ment)?)${QTY}|${QTY}to(?:load|discharge)`,
+  ],
+];
+
+const USUAL_HEADING = new RegExp(`^(?:${SPELLINGS.map(([, spelling]) => spelling).join('|')})$`);
+const PATTERNS = [...SPELLINGS, ...LOOSE_SPELLINGS].map(([field, spelling, provenBy], rank) => ({
   pattern: new RegExp(`^(?:${spelling})$`),
   meaning: { field, rank, provenBy },
 }));
@@ -121,20 +138,25 @@ export function meaningsOf(heading: string): Meaning[] {
   const [unit = null, otherUnit] = new Set(wordsOf(heading).flatMap((word) => readUnit(word) ?? []));
   const withoutBrackets = heading.replace(/[([][^)\]]*[)\]]/g, ' ');
   // The last readings are for headings in two languages, such as "Menge / Qty".
-  for (const reading of new Set([heading, withoutBrackets, ...withoutBrackets.split(/(?<!\b\w)\//)])) {
-    const meanings = match(wordsOf(reading));
-    if (meanings.length > 0)
-      return meanings.map((meaning) => ({ ...meaning, unit: otherUnit ? null : unit }));
-  }
-  return [];
+  const readings = new Set([heading, withoutBrackets, ...withoutBrackets.split(/(?<!\b\w)\//)]);
+  return [...readings]
+    .map(keyOf)
+    .flatMap((key) => PATTERNS.filter(({ pattern }) => pattern.test(key)))
+    .map(({ meaning }) => ({ ...meaning, unit: otherUnit ? null : unit }));
 }
 
-function match(words: string[]): Omit<Meaning, 'unit'>[] {
+/** True only when every word belongs to a usual heading. */
+export function isUsualHeading(heading: string): boolean {
+  return heading.length <= LONGEST_HEADING && USUAL_HEADING.test(keyOf(heading));
+}
+
+function keyOf(heading: string): string {
+  const words = wordsOf(heading);
   const kinds = words.map((word) => readUnit(word)?.kind);
-  let key = words
+  const key = words
     .filter((word, at) => word !== 'in' && kinds[at] !== 'mass' && kinds[at] !== 'volume')
     .join('');
   // A bare "KGS" or "Total M3" names its column by the unit alone.
-  if (/^(?:total)?$/.test(key) && kinds.some(Boolean)) key = kinds.includes('mass') ? 'weight' : 'volume';
-  return PATTERNS.filter(({ pattern }) => pattern.test(key)).map(({ meaning }) => meaning);
+  if (/^(?:total)?$/.test(key) && kinds.some(Boolean)) return kinds.includes('mass') ? 'weight' : 'volume';
+  return key;
 }

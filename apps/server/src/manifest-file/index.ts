@@ -1,6 +1,6 @@
 import { LineReader } from './cargo-line';
 import { decideNumberStyle } from './figures';
-import { quoted, type Findings, type ManifestFileLine, type ManifestFileResult } from './result';
+import { quotedRow, type Findings, type ManifestFileLine, type ManifestFileResult } from './result';
 import { readSheet } from './sheet';
 import { readTable, type Entry } from './table';
 import { RunningCount } from './totals';
@@ -39,7 +39,7 @@ function readLines(entries: Entry[], findings: Findings): ManifestFileLine[] {
       const verdict = isCargo
         ? 'was read as cargo: it is not the sum of the lines above'
         : 'was skipped as a total';
-      findings.warnings.push({ row, message: `${quoted(cells.filter(Boolean).join(' '))} ${verdict}.` });
+      findings.warnings.push({ row, message: `${quotedRow(cells)} ${verdict}.` });
     } else if (mismatch && findings.errors.length === 0) {
       // Refused rows are missing from the count, so after one a mismatch says nothing.
       findings.warnings.push({ row, message: mismatch });

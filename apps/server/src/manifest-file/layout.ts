@@ -1,5 +1,6 @@
+import { readCargoType } from './cargo-type';
 import { isBlank } from './cells';
-import { meaningsOf, type Field, type Meaning } from './headings';
+import { isUsualHeading, meaningsOf, type Field, type Meaning } from './headings';
 import { readUnit } from './units';
 import { resemblesVehicleNumber } from './vehicle-number';
 
@@ -26,6 +27,8 @@ export interface TableRow {
 
 export const DESCRIBING_FIELDS: Field[] = ['description', 'make', 'model', 'mark', 'containerNo'];
 const SAMPLE_ROWS = 30;
+// A number, a serial such as a VIN, or a spreadsheet error.
+const DATA_CELL = /^[\d.,]+$|\S\d{4}$|^#(?:N\/A|[A-Z]+[!?])$/;
 
 export function columnsOf(layout: Layout, ...fields: Field[]): Column[] {
   return fields.flatMap((field) => layout.columns[field] ?? []);
@@ -42,17 +45,23 @@ export function cellOf({ cells, layout }: TableRow, field: Field): string {
 
 /** The header of one or two rows that starts at `rows[at]`, if there is one. */
 export function headerAt(rows: string[][], at: number): Layout | null {
-  const [top = [], bottom = []] = [rows[at], rows[at + 1]];
-  if (!couldBeHeadings(top)) return null;
+  if (!couldBeHeadings(rows[at] ?? [])) return null;
+  const { single, double } = candidatesAt(rows, at);
+  if (single) return double ?? single;
+  // A title straight above a two-row header must not pair up with its upper row.
+  return double && !candidatesAt(rows, at + 1).double ? double : null;
+}
 
+function candidatesAt(rows: string[][], at: number): Record<'single' | 'double', Layout | null> {
+  const [top = [], bottom = []] = [rows[at], rows[at + 1]];
   const below = (height: number): string[][] => rows.slice(at + height, at + height + SAMPLE_ROWS);
   const single = layoutOf(top, below(1), 1);
   const joined = couldBeHeadings(bottom) ? joinHeadings(top, bottom, single !== null) : null;
-  return (joined && layoutOf(joined, below(2), 2)) ?? single;
+  return { single, double: joined && layoutOf(joined, below(2), 2) };
 }
 
 function couldBeHeadings(cells: string[]): boolean {
-  return !cells.some((cell) => /^[\d.,]+$|\d{4}$/.test(cell)) && cells.some(Boolean);
+  return !cells.some((cell) => DATA_CELL.test(cell)) && cells.some(Boolean);
 }
 
 /** Null unless most of the lower row is headings or units, so that a cargo row is never swallowed. */
@@ -65,29 +74,39 @@ function joinHeadings(top: string[], bottom: string[], topIsHeader: boolean): st
     group = upper || group;
     if (!lower) return upper;
 
-    const heading = [`${group} ${lower}`, lower].find((reading) => meaningsOf(reading).length > 0);
-    if (heading || readUnit(lower) || /^(?:[cm]?m|no\.?)$/i.test(lower)) understood += 1;
-    return heading ?? (topIsHeader ? upper : lower);
+    const stacked = isUsualHeading(`${group} ${lower}`);
+    // "Vehicle" and "Bundles" are headings, but are more often what a cargo row says.
+    const standsAlone = isUsualHeading(lower) && !readCargoType(lower) && readUnit(lower)?.kind !== 'count';
+    if (stacked || standsAlone) understood += 1;
+    if (stacked) return `${group} ${lower}`.trim();
+    return isUsualHeading(lower) || !topIsHeader ? lower : upper;
   });
   return understood * 2 > bottom.filter(Boolean).length ? headings : null;
 }
 
 function layoutOf(headings: string[], below: string[][], height: Layout['height']): Layout | null {
-  const cellsUnder = (index: number): string[] => below.map((cells) => cells[index] ?? '');
+  const cellsUnder = (index: number): string[] =>
+    below.map((cells) => cells[index] ?? '').filter((cell) => !isBlank(cell));
   const found = headings.flatMap((heading, index) => {
-    const meaning = meaningsOf(heading).find(({ provenBy }) => !provenBy || cellsUnder(index).some(provenBy));
+    const meaning = meaningsOf(heading).find((each) => !each.provenBy || isBorneOut(each, cellsUnder(index)));
     return meaning ? { ...meaning, index, heading } : [];
   });
 
   const layout: Layout = { columns: {}, width: headings.length, height };
-  for (const column of found.sort((a, b) => a.rank - b.rank))
+  for (const column of found.sort((a, b) => a.rank - b.rank)) {
     (layout.columns[column.field] ??= []).push(column);
+  }
 
-  const has = (...fields: Field[]): boolean => columnsOf(layout, ...fields).length > 0;
   // "Chassis numbers" alone may be a title, so it needs a number straight below it.
   const namesVehicles = columnsOf(layout, 'vin').some(
-    ({ index }) => found.length > 1 || resemblesVehicleNumber(cellsUnder(index).find(Boolean) ?? ''),
+    ({ index }) => found.length > 1 || resemblesVehicleNumber(cellsUnder(index)[0] ?? ''),
   );
-  const namesGoods = has(...DESCRIBING_FIELDS, 'cargoType') && has('quantity', 'weight');
+  const goodsColumns = [DESCRIBING_FIELDS, ['cargoType'], ['quantity', 'weight']] satisfies Field[][];
+  const namesGoods = goodsColumns.filter((fields) => columnsOf(layout, ...fields).length > 0).length >= 2;
   return namesVehicles || namesGoods ? layout : null;
+}
+
+/** A column may be empty at first, as "Pkgs" is beside vehicles. Only a VIN column needs positive proof. */
+function isBorneOut({ field, provenBy }: Meaning, cells: string[]): boolean {
+  return cells.length === 0 ? field !== 'vin' : cells.some((cell) => provenBy?.(cell));
 }

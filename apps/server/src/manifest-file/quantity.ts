@@ -101,7 +101,7 @@ function inTonnes(amount: Amount, style: NumberStyle): Read<number> {
 function aboveZero(amount: Amount, style: NumberStyle, possible?: (value: number) => boolean): Read<number> {
   const read = amount.figure && settleFigure(amount.figure, style, possible);
   if (read && ('error' in read || read.value > 0)) return read;
-  const isDate = /^\d{1,2}[-./] ?\p{L}{3}|^\p{L}{3}-\d\d|^\d+([-./])\d{1,2}\1\d+/u.test(amount.text);
+  const isDate = /^\d{1,2}[-./] ?\p{L}{3}\b|^\p{L}{3}-\d\d|^\d+([-./])\d{1,2}\1\d+/u.test(amount.text);
   return {
     error: `The quantity ${quoted(amount.text)} is ${isDate ? 'a date, ' : ''}not a number above zero.`,
   };

@@ -43,3 +43,7 @@ export type Read<T> = { value: T; warning?: string } | { error: string };
 export function quoted(text: string): string {
   return `"${text.length > 80 ? `${text.slice(0, 80)}…` : text}"`;
 }
+
+export function quotedRow(cells: string[]): string {
+  return quoted(cells.filter(Boolean).join(' '));
+}

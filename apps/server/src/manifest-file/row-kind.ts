@@ -3,7 +3,7 @@ import { isBlank, isLineNumber, wordsOf } from './cells';
 import { readFigure } from './figures';
 import { cellOf, DESCRIBING_FIELDS, type TableRow } from './layout';
 import { readUnit } from './units';
-import { isVehicleNumber, resemblesVehicleNumber } from './vehicle-number';
+import { resemblesVehicleNumber } from './vehicle-number';
 
 export type RowKind =
   | 'cargo'
@@ -16,26 +16,31 @@ export type RowKind =
   | 'stray-text';
 
 const TOTAL_WORD = '(?:sub|grand|g)?totals?|ttl|sum|(?:zwischen|gesamt)?summe|gesamt|totaal|totale';
-const MENTIONS_TOTAL = new RegExp(`\\b(?:${TOTAL_WORD}|(?:carried|brought) (?:forward|fwd))\\b`, 'i');
+const CARRIED = '(?:carried|brought) (?:forward|fwd|over)|^[bc]/f(?:wd)?';
+const UNIT_COUNT = '^(?:no\\.?|number) of (?:units|vehicles|cars|packages|pkgs|pieces)';
+// Not when it begins a code, such as the B/L number TTL-0042.
+const MENTIONS_TOTAL = new RegExp(`\\b(?:${TOTAL_WORD}|${CARRIED}|${UNIT_COUNT})\\b(?![-/]\\w)`, 'i');
 const TOTAL_LABEL_WORD = new RegExp(
-  `^(?:${TOTAL_WORD}|sub|grand|g|carried|brought|forward|fwd|page|port|pod|bl|all|this|of|no|cargo|qty|quantity|gross|net|weight|lines?|\\d+)$`,
+  `^(?:${TOTAL_WORD}|sub|grand|g|carried|brought|forward|fwd|over|[bc]f?|page|port|pod|bl|hold|hatch|deck|all|this|in|of|no|cargo|qty|quantity|gross|net|weight|lines?|\\d+)$`,
 );
-const SURELY_TOTAL = /^(?:(?:sub|grand)[ -]?total|totals? ?(?:[:(-]|for\b|pod\b|port\b|b\/?l\b))|:$/i;
+const SURELY_TOTAL =
+  /^(?:(?:sub|grand)[ -]?total|totals? ?(?:[:(-]|for\b|pod\b|port\b|b\/?l\b))|(?::|total)$/i;
+
+const KEY_FIELDS = ['lineNo', 'billOfLading', 'vin'] as const;
 
 const CAPTION_WORD =
   '(?:page|continued|remarks?|notes?|n\\.?b|end of|printed|(?:prepared|checked|approved|issued|signed) by|signed|signature|master|chief officer|agent|vessel|m/?v|voy|voyage|date|pol|pod|port of \\w+|discharge port|b/?l no|e\\.? ?& ?o\\.?e)';
 const LABEL = new RegExp(`^${CAPTION_WORD}\\.?$|:$`, 'i');
 const CAPTION_START = new RegExp(`^\\W{0,9}${CAPTION_WORD}\\b|^[\\p{L} ./]{2,30}:`, 'iu');
+const STOWAGE = /^(?:hold|hatch|deck) (?:no\.? ?)?\d/i;
 const PAGE_NUMBER = /\bpage:? \d/i;
 
 export function isCaption(cell: string): boolean {
-  return CAPTION_START.test(cell) || PAGE_NUMBER.test(cell);
+  return CAPTION_START.test(cell) || STOWAGE.test(cell) || PAGE_NUMBER.test(cell);
 }
 
-/** Says what a row under a header is. Doubt goes to `cargo`, where a fault is reported and never lost. */
+/** Says what a row with no sound VIN is. Doubt goes to `cargo`, where a fault is reported and never lost. */
 export function kindOf(row: TableRow, next: TableRow): RowKind {
-  if (isVehicleNumber(cellOf(row, 'vin'))) return 'cargo';
-
   const filled = row.cells.filter((cell) => !isBlank(cell) && /[\p{L}\d#]/u.test(cell));
   const [first] = filled;
   if (first === undefined) return 'caption';
@@ -43,7 +48,10 @@ export function kindOf(row: TableRow, next: TableRow): RowKind {
   const label = filled.find((cell) => MENTIONS_TOTAL.test(cell));
   const total = label === undefined ? null : kindOfTotal(row, label, described);
   if (total) return total;
-  if (LABEL.test(first) && !(described.includes(first) && hasFigure(row))) return 'caption';
+  if (LABEL.test(first)) {
+    if (described.length === 0 || !hasFigure(row)) return 'caption';
+    if (!described.includes(first)) return 'stray-text';
+  }
 
   const vin = cellOf(row, 'vin');
   if (resemblesVehicleNumber(vin) && (first === vin || !isCaption(first))) return 'cargo';
@@ -58,7 +66,8 @@ export function kindOf(row: TableRow, next: TableRow): RowKind {
     return described.includes(first) && !first.includes(':') ? 'stray-text' : 'caption';
   }
   const saysSomething = described.length > 0 || vin || cellOf(row, 'quantity') || cellOf(row, 'cargoType');
-  return saysSomething ? 'cargo' : 'stray-text';
+  // Words where the line number belongs are a signature block or the like.
+  return saysSomething && !/^\D+$/.test(lineNo) ? 'cargo' : 'stray-text';
 }
 
 function hasFigure(row: TableRow): boolean {
@@ -75,14 +84,15 @@ function kindOfLoneCell(cell: string, inCargoColumn: boolean): RowKind {
 /** Null when the word is only part of a cargo row, as in "Total station" or a shipper named Total. */
 function kindOfTotal(row: TableRow, label: string, described: string[]): RowKind | null {
   const numbered = isLineNumber(cellOf(row, 'lineNo'));
-  const inKeyColumn = label === cellOf(row, 'lineNo') || label === cellOf(row, 'billOfLading');
+  const inKeyColumn = KEY_FIELDS.some((field) => cellOf(row, field) === label);
   const namesGoods = described.some((cell) => !MENTIONS_TOTAL.test(cell) && !readFigure(cell));
-  if (inKeyColumn || label === cellOf(row, 'vin')) return 'total';
+  if (inKeyColumn) return namesGoods ? 'total-or-cargo' : 'total';
   if (namesGoods || resemblesVehicleNumber(cellOf(row, 'vin'))) return null;
 
   const onlyLabel = wordsOf(label).every((word) => TOTAL_LABEL_WORD.test(word) || readUnit(word));
   if (onlyLabel || (SURELY_TOTAL.test(label) && !numbered)) return numbered ? 'total-or-cargo' : 'total';
   if (numbered || readCargoType(cellOf(row, 'cargoType'))) return null;
-  if (!described.some((cell) => MENTIONS_TOTAL.test(cell)) || !hasFigure(row)) return 'total';
+  if (!described.some((cell) => MENTIONS_TOTAL.test(cell))) return 'total';
+  if (!hasFigure(row)) return cellOf(row, 'quantity') ? null : 'total';
   return cellOf(row, 'billOfLading') ? null : 'total-or-cargo';
 }

@@ -4,7 +4,13 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { cleanCell } from './cells';
 import { headerAt } from './layout';
-import { MAX_CELL_LENGTH, MAX_MANIFEST_BYTES, MAX_MANIFEST_COLUMNS, MAX_MANIFEST_ROWS } from './limits';
+import {
+  MAX_CELL_LENGTH,
+  MAX_MANIFEST_BYTES,
+  MAX_MANIFEST_COLUMNS,
+  MAX_MANIFEST_ROWS,
+  MAX_TITLE_ROWS,
+} from './limits';
 import type { Findings, RowMessage } from './result';
 
 // Named one by one, because short signatures also fit text: UTF-16 passes for MPEG, and "BMW" for a bitmap.
@@ -14,7 +20,7 @@ const NOT_CSV = new Set(
 const DELIMITERS = [',', ';', '\t', '|'];
 // Excel obeys this line and does not show it, so it is not counted as a row.
 const SEP_LINE = /^"?sep=([^\n"])"?[,;\t ]*\n/i;
-const HEADER_SEARCH = { characters: 64 * 1024, rows: 200 };
+const HEADER_SEARCH = { characters: 64 * 1024, rows: MAX_TITLE_ROWS + 10 };
 
 /** The file's cleaned cells, row by row as a spreadsheet shows them. Not to be used if it adds errors. */
 export async function readSheet(bytes: Uint8Array, findings: Findings): Promise<string[][]> {

@@ -1,8 +1,10 @@
 import { isVin } from '@port-tally/domain';
 import { meaningsOf } from './headings';
-import { headerAt, type Layout, type TableRow } from './layout';
-import { quoted, type Findings, type ManifestFileLine } from './result';
+import { cellOf, columnsOf, headerAt, type Layout, type TableRow } from './layout';
+import { MAX_TITLE_ROWS } from './limits';
+import { quotedRow, type Findings, type ManifestFileLine } from './result';
 import { isCaption, kindOf, type RowKind } from './row-kind';
+import { isVehicleNumber } from './vehicle-number';
 
 /** What titles and section headings have said about the rows below them. */
 type Section = Pick<ManifestFileLine, 'port' | 'billOfLading'>;
@@ -13,52 +15,89 @@ export interface Entry extends TableRow {
   section: Section;
 }
 
-const NO_HEADER =
-  'No header row was found. One row must name the columns: VIN or Chassis No for vehicles, or Description and Quantity for other cargo.';
+const NO_HEADER = `No header row was found in the first ${MAX_TITLE_ROWS} rows. One row must name the columns: VIN or Chassis No for vehicles, or Description and Quantity for other cargo.`;
+
+const IDENTIFYING_FIELDS = ['vin', 'description', 'mark', 'containerNo'] as const;
+const SUMMARY = /^(?:\w+ )?(?:summary|recap|recapitulation)(?: (?:by|per|of) [\w /]+)?:?$/i;
 
 /** Picks the cargo and total rows out of a sheet, each with the header and section that it stands under. */
-export function readTable(rows: string[][], { errors, warnings }: Findings): Entry[] {
-  const entries: Entry[] = [];
-  const titles = new Set<string>();
-  const vinsAboveHeader: number[] = [];
-  let layout: Layout | null = null;
-  let section: Section = { port: null, billOfLading: null };
-  let headerEnd = 0;
+export function readTable(rows: string[][], findings: Findings): Entry[] {
+  const start = rows.slice(0, MAX_TITLE_ROWS + 1).findIndex((_, index) => headerAt(rows, index));
+  const layout = headerAt(rows, start);
+  if (!layout) {
+    const isEmpty = !rows.some((cells) => cells.some(Boolean));
+    findings.errors.push({ row: 1, message: isEmpty ? 'The file is empty.' : NO_HEADER });
+    return [];
+  }
 
-  for (const [index, cells] of rows.entries()) {
-    const row = index + 1;
-    if (index < headerEnd || !cells.some(Boolean)) continue;
-
+  const table = new Table(layout, findings);
+  for (const [index, cells] of rows.slice(0, start).entries()) table.takeTitle(index + 1, cells);
+  for (let index = start; index < rows.length;) {
+    const cells = rows[index] ?? [];
     const header = headerAt(rows, index);
-    if (header) {
-      // The upper row of two may really be a section heading.
-      const isHeading = header.height === 2 && cells.filter(Boolean).length <= 2;
-      section = sectionAfter(isHeading || cells.some((cell) => /: ./.test(cell)) ? cells : [], section);
-      layout = header;
-      headerEnd = index + header.height;
-    } else if (!layout) {
-      titles.add(cells.join(''));
-      section = sectionAfter(cells, section);
-      if (cells.some(isVin) && !cells.some(isCaption)) vinsAboveHeader.push(row);
-    } else {
-      const next = { row: row + 1, cells: rows[row] ?? [], layout };
-      const kind = titles.has(cells.join('')) ? 'caption' : kindOf({ row, cells, layout }, next);
-      if (kind === 'stray-text') {
-        warnings.push({
-          row,
-          message: `${quoted(cells.join(' ').trim())} was skipped as a heading or a note.`,
-        });
-      }
-      if (kind === 'caption' || kind === 'stray-text') section = sectionAfter(cells, section);
-      else entries.push({ row, cells, layout, kind, section });
+    if (header) table.takeHeader(header, cells);
+    else if (cells.some(Boolean)) table.takeRow(index + 1, cells, rows[index + 1] ?? []);
+    index += header?.height ?? 1;
+  }
+  return table.entries;
+}
+
+class Table {
+  readonly entries: Entry[] = [];
+  /** Printed lists repeat their titles on every page. */
+  private readonly titles = new Set<string>();
+  private section: Section = { port: null, billOfLading: null };
+  /** A summary counts the same cargo again, by make or by port. */
+  private inSummary = false;
+
+  constructor(
+    private layout: Layout,
+    private readonly findings: Findings,
+  ) {}
+
+  takeTitle(row: number, cells: string[]): void {
+    this.titles.add(cells.join(''));
+    this.section = sectionAfter(cells, this.section);
+    if (cells.some(isVin) && !cells.some(isCaption)) {
+      this.findings.errors.push({ row, message: 'This vehicle stands above the header row.' });
     }
   }
 
-  if (!layout) errors.push({ row: 1, message: titles.size > 0 ? NO_HEADER : 'The file is empty.' });
-  else
-    for (const row of vinsAboveHeader)
-      errors.push({ row, message: 'This vehicle stands above the header row.' });
-  return entries;
+  takeHeader(header: Layout, topRow: string[]): void {
+    // The upper row of two may really be a title or a section heading.
+    const isShort = header.height === 2 && topRow.filter(Boolean).length <= 2;
+    const isHeading = isShort || (header.height === 2 && topRow.some((cell) => cell.includes(':')));
+    if (isHeading && this.entries.length === 0) this.titles.add(topRow.join(''));
+    this.section = sectionAfter(isHeading ? topRow : [], this.section);
+
+    const identifies = (layout: Layout): boolean => columnsOf(layout, ...IDENTIFYING_FIELDS).length > 0;
+    const isPoorer = Object.keys(header.columns).length < Object.keys(this.layout.columns).length;
+    const sumsUp = this.inSummary || (identifies(this.layout) && !identifies(header));
+    this.inSummary = this.entries.length > 0 && isPoorer && sumsUp;
+    if (!this.inSummary) this.layout = header;
+  }
+
+  takeRow(row: number, cells: string[], nextCells: string[]): void {
+    const { layout, section } = this;
+    const kind = this.kindOf({ row, cells, layout }, nextCells);
+    if (kind === 'stray-text') {
+      const role = this.inSummary ? 'part of a summary' : 'a heading or a note';
+      this.findings.warnings.push({ row, message: `${quotedRow(cells)} was skipped as ${role}.` });
+    }
+    if (kind === 'caption' || kind === 'stray-text') this.section = sectionAfter(cells, section);
+    else this.entries.push({ row, cells, layout, kind, section });
+  }
+
+  private kindOf(row: TableRow, nextCells: string[]): RowKind {
+    if (isVehicleNumber(cellOf(row, 'vin'))) return 'cargo';
+    const text = row.cells.join('');
+    if (this.titles.has(text)) return 'caption';
+    if (this.entries.length > 0 && SUMMARY.test(text) && row.cells.includes(text)) {
+      this.inSummary = true;
+      return 'caption';
+    }
+    return this.inSummary ? 'stray-text' : kindOf(row, { ...row, cells: nextCells });
+  }
 }
 
 /** Reads labels such as "POD: Mombasa", whose value may also be in the next filled cell. */

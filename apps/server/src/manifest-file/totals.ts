@@ -4,8 +4,7 @@ import { amountsOf, isCount } from './quantity';
 import type { ManifestFileLine } from './result';
 
 const COUNT_IN_TEXT = /(?<![\w.,/-])\d{1,9}(?:[.,' ]\d{3}){0,2} ?\p{L}{2,12}/gu;
-const LABEL_THEN_NUMBER =
-  /^(?:\w+ )?\w*total(?: (?:no\.? of )?(?:units|vehicles|cars|vins|pkgs|packages|qty))?[ :=]+(\d.*)$/i;
+const LABEL_THEN_NUMBER = /(?:total|units|vehicles|cars|vins|pkgs|packages|pieces|qty)[ :=]{1,4}(\d.*)$/i;
 const NOT_A_COUNT = /weight|gross|\bnet\b|kgs?\b|tonn|volume|cbm|value|lines/i;
 
 /** Counts units and packages as lines are read, to check the totals that the file states. */

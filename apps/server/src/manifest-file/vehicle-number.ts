@@ -18,20 +18,18 @@ export function isVehicleNumber(cell: string): boolean {
   if (isVin(cell)) return true;
   const text = compact(cell);
   // With its spaces gone, a heading such as "USED CARS AND TRUCKS" would pass for a VIN.
-  return (isVin(text) && /\d{3}$/.test(text)) || isFrameNumber(text);
+  return (isVin(text) && (!cell.includes(' ') || /\d{5}$/.test(text))) || isFrameNumber(text);
 }
 
 /** True also for a mistyped or mangled number, which must be reported rather than skipped as a heading. */
 export function resemblesVehicleNumber(cell: string): boolean {
-  return (
-    /^(?=.*\d)[\w.,+-]{8,24}$/.test(cell.slice(0, 25)) ||
-    SPREADSHEET_ERROR.test(cell) ||
-    isVehicleNumber(cell)
-  );
+  if (cell.length > 30) return false;
+  if (cell.includes(' ')) return /^\w{10,16}\d{5}$/.test(compact(cell)) || isVehicleNumber(cell);
+  return /^\d{6,}$|^(?=.*[A-Z])(?:\D*\d){3}/i.test(cell) || SPREADSHEET_ERROR.test(cell);
 }
 
 export function readVehicleNumber(cell: string): Read<VehicleNumber> {
-  const text = compact(cell);
+  const text = isVin(cell) ? cell : compact(cell);
   if (isVin(text)) {
     const warning = hasValidCheckDigit(text) ? undefined : `VIN ${text} fails the check digit.`;
     return { value: { vin: text, chassisNo: null }, warning };

@@ -1,0 +1,300 @@
+import { withCheckDigit } from '@port-tally/domain';
+import fc from 'fast-check';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { describe, expect, test } from 'vitest';
+import { readManifestFile } from '.';
+import { MAX_MANIFEST_BYTES, MAX_MANIFEST_ROWS } from './limits';
+
+const vin = (serial) => withCheckDigit(`ZZ8AB1C20VD${String(serial).padStart(6, '0')}`);
+const [A, B, C] = [1, 2, 3].map(vin);
+const read = (...rows) => readManifestFile(Buffer.from(rows.join('\r\n')));
+const at = (row, text) => expect.objectContaining({ row, message: expect.stringContaining(text) });
+const clean = (lines) => ({ outcome: 'imported', lines, warnings: [], errors: [] });
+
+describe('headers', () => {
+  test.each([
+    [
+      'vin',
+      A,
+      [
+        'VIN',
+        'V.I.N.',
+        'VIN #',
+        'Chassis Number',
+        'CHASSIS/VIN NO',
+        'Frame No.',
+        'VIN / Serial No',
+        'vin_code',
+        'Vehicle Identification Number (VIN)',
+        'Chassis No (17 digits)',
+        'Fahrzeug / Chassis',
+        'Unit ID',
+        'Serial No',
+      ],
+    ],
+    [
+      'lineNo',
+      '007',
+      ['#', 'No.', 'S/N', 'S.No', 'S/No.', 'Sl. No', 'Item', 'Line #', 'lineNo', 'Seq', 'N°'],
+    ],
+    ['billOfLading', 'XB1', ['B/L', 'BL Number', 'Bill of Lading No.', 'BOL#', 'HBL']],
+    ['mark', 'XM 1-4', ['Marks & Nos.', 'Shipping Marks', 'Marks and Numbers', 'Marks/Nos', 'Coil No']],
+    ['port', 'Tema', ['POD', 'P.O.D.', 'Port of Discharge', 'Disch. Port', 'Destination']],
+    ['containerNo', 'XXXU0000017', ['Container No', 'CNTR #']],
+    ['cargoType', 'project', ['Type', 'Type of Cargo', 'cargo_type', 'Category']],
+  ])('finds %s under its trade spellings', async (field, value, headings) => {
+    for (const heading of headings) {
+      const result = await read(`Description,${heading},Qty`, `Crane,${value},1`);
+      expect(result, heading).toMatchObject(clean([{ [field]: value }]));
+    }
+  });
+
+  test.each([
+    "Q'ty",
+    'Units',
+    'PCS',
+    'No of Units',
+    '# of Packages',
+    'Pkgs.',
+    'Qty (pcs)',
+    'expectedQty',
+    'Units/Pkgs',
+    'Piece Count',
+    'No. Pkgs',
+  ])('finds the quantity under %s', async (heading) => {
+    const result = await read(`Commodity,Pcs/Bundle,Unit No,${heading}`, 'Rebar,90,5,12');
+    expect(result).toMatchObject(clean([{ description: 'Rebar', expectedQty: 12 }]));
+  });
+
+  test('lets the cells say what Item, Type and Units mean', async () => {
+    const result = await read('Item,Type,Qty,Units', 'Rebar,B500,12,Bundles');
+    expect(result).toMatchObject(
+      clean([{ lineNoFromFile: false, description: 'Rebar', cargoType: 'breakbulk', expectedQty: 12 }]),
+    );
+  });
+
+  test.each([
+    ['Item,Cargo,Cargo,No. of,Gross', 'No.,Type,Description,Pkgs,Weight (kg)'],
+    ['Item,Type,Description,Packages,Weight', ',,,,(kg)'],
+    ['Item,Cargo,,Quantity,', ',Type,Description,Pkgs,KGS'],
+  ])('joins the two header rows %j and %j', async (top, bottom) => {
+    const result = await read('CARGO LIST', top, bottom, '5,Bulk,Urea,,7500', '6,General,Rebar,12,24000');
+    expect(result).toMatchObject(
+      clean([{ row: 4, lineNo: '5', description: 'Urea', expectedQty: 7.5 }, { expectedQty: 12 }]),
+    );
+  });
+
+  test.each(['Vehicle,#N/A,Chassis,', ',,Coils,Bundles', 'Bulk,,Urea,TBA'])(
+    'does not take the faulty first row %j for more header',
+    async (row) => {
+      const { errors } = await read('Cargo type,VIN,Description,Qty', row, 'Project,,Crane,1');
+      expect(errors).toMatchObject([{ row: 2 }]);
+    },
+  );
+
+  test('reads a lone VIN column under a title that names it too', async () => {
+    expect(await read('Chassis numbers', 'MV Example', 'VIN', A, B, '2 units')).toMatchObject({
+      lines: [{ vin: A }, { vin: B }],
+    });
+  });
+
+  test('any column order, delimiter and encoding gives the same lines', async () => {
+    const table = [
+      ['Pos', 'Cargo type', 'Chassis no', 'Description of goods', 'Quantity', 'Unit'],
+      ['01', 'Car', A, 'Coupé, grün; "neu"', '1', 'unit'],
+      ['02', 'Dry bulk', '', 'Düngemittel und Getreide', '1.250,5', 'MT'],
+    ];
+    const order = fc.shuffledSubarray([0, 1, 2, 3, 4, 5], { minLength: 6 });
+    const encoding = fc.constantFrom('utf8', 'utf16le', 'utf16be', 'windows-1252');
+    await fc.assert(
+      fc.asyncProperty(
+        order,
+        fc.constantFrom(',', ';', '\t'),
+        encoding,
+        fc.boolean(),
+        async (columns, delimiter, charset, sep) => {
+          const csv = Papa.unparse(
+            table.map((row) => columns.map((column) => row[column])),
+            { delimiter },
+          );
+          const bytes = iconv.encode((sep ? `sep=${delimiter}\r\n` : '') + csv, charset, { addBOM: true });
+          expect(await readManifestFile(bytes)).toMatchObject(
+            clean([
+              {
+                row: 2,
+                lineNo: '01',
+                cargoType: 'vehicle',
+                vin: A,
+                description: table[1][3],
+                expectedQty: 1,
+              },
+              { row: 3, lineNo: '02', cargoType: 'bulk', vin: null, expectedQty: 1250.5 },
+            ]),
+          );
+        },
+      ),
+      { seed: 5, numRuns: 200 },
+    );
+  });
+});
+
+describe('rows that are not cargo', () => {
+  test('carries port and B/L down from headings, and follows a header that changes order', async () => {
+    const result = await read(
+      ...[
+        'EXAMPLE LINES,Load list',
+        'B/L No.,XB1',
+        'POD: Tema',
+        'VIN,Make,Model',
+        `${A},Avo,One`,
+        'Total Tema,1 unit',
+      ],
+      ...[
+        'Page 1 of 2',
+        'EXAMPLE LINES,Load list',
+        'Port of discharge:,Lomé',
+        'Model,Make,VIN',
+        `Two,Avo,${B}`,
+        `Two,Avo,${C}`,
+      ],
+      ...[
+        'Sub-total,,2',
+        '-----,-----',
+        'GRAND TOTAL: 3 UNITS',
+        'Prepared by:,Agent,01/02/2027',
+        'Master,,Chief officer',
+      ],
+    );
+    expect(result).toMatchObject(
+      clean([
+        { lineNo: '1', vin: A, description: 'Avo One', port: 'Tema', billOfLading: 'XB1' },
+        { lineNo: '2', vin: B, description: 'Avo Two', port: 'Lomé' },
+        { lineNo: '3', vin: C },
+      ]),
+    );
+  });
+
+  test.each(['Total,3', 'Total units: 3', 'Number of vehicles:,3', 'TOTAL,3 VEHICLES', 'Grand total 3 cars'])(
+    'warns that %j is not the sum',
+    async (total) => {
+      const result = await read('Make,VIN', `Avo,${A}`, `Avo,${B}`, total);
+      expect(result).toMatchObject({
+        outcome: 'imported',
+        warnings: [at(4, 'total is 3, but the lines add up to 2')],
+      });
+    },
+  );
+
+  test('keeps cargo that sounds like a total, a caption or a header', async () => {
+    const names = [
+      'Total engine oil',
+      'Master cylinders',
+      'Chassis',
+      'Note: paper',
+      'Dates',
+      'Vessel',
+      'Pipes 60 m total',
+    ];
+    const result = await read(
+      'Item,Description,Shipper,Qty',
+      ...names.map((name, n) => `${n + 1},${name},Total,2`),
+    );
+    expect(result).toMatchObject(clean(names.map((description) => ({ description }))));
+  });
+
+  test('without line numbers, the sum tells a total from cargo, and says so', async () => {
+    const result = await read('Description,Qty', 'Rebar,12', 'Total engine oil,5', 'Total Tema,17');
+    expect(result.lines.map((line) => line.expectedQty)).toEqual([12, 5]);
+    expect(result.warnings).toEqual([at(3, 'read as cargo'), at(4, 'skipped as a total')]);
+  });
+
+  test.each([
+    ['Make,Units', 'Avo,2'],
+    ['Summary by port', 'Tema,2'],
+  ])('does not count the summary under %j as more cargo', async (heading, row) => {
+    const result = await read('Make,VIN,POD', `Avo,${A},Tema`, `Avo,${B},Tema`, heading, row);
+    expect(result).toMatchObject({ lines: [{ vin: A }, { vin: B }], warnings: [at(5, 'part of a summary')] });
+  });
+
+  test('reads a table of other cargo below the vehicles', async () => {
+    const result = await read('Make,VIN,POD', `Avo,${A},Tema`, 'Hold 2', 'Description,Pkgs', 'Tyres,8');
+    expect(result).toMatchObject(clean([{ vin: A }, { cargoType: 'breakbulk', expectedQty: 8 }]));
+  });
+
+  test('skips sums carried between pages, and a signature block', async () => {
+    const result = await read(
+      'Item,Description,Qty',
+      '1,Rebar,12',
+      ',C/F,12',
+      ',Brought forward,12',
+      'Shipper,,Carrier',
+    );
+    expect(result).toMatchObject({ lines: [{ expectedQty: 12 }], warnings: [at(5, 'Shipper Carrier')] });
+  });
+
+  test('tells of text skipped where cargo would stand', async () => {
+    const result = await read('Item,Description,Qty', '1,Steel,', '1.1,Rebar,12', ',Spare rollers,');
+    expect(result).toMatchObject({
+      lines: [{ lineNo: '1.1' }],
+      warnings: [at(2, 'Steel'), at(4, 'Spare rollers')],
+    });
+  });
+
+  test.each([
+    ['has no quantity', '2,Mesh,', 'no quantity'],
+    ['has an unquoted comma', '2,Mesh,1,500', 'more cells than the header'],
+    ['uses another delimiter', '2;Mesh;4', 'no VIN, description or mark'],
+    ['leaves a quote open', '2,"Mesh,4', 'quotation mark'],
+  ])('refuses a row that %s', async (_, row, cause) => {
+    const result = await read('Item,Description,Qty', '1,"Rebar\n12 m",12', row, '3,Wire,6');
+    expect(result).toMatchObject({ outcome: 'refused', lines: [], errors: [at(3, cause)] });
+  });
+
+  test('warns when an inch mark closes a stray quote rows later', async () => {
+    const result = await read('Item,Description,Qty', '1,"Rebar,12', '2,Pipe 6",4');
+    expect(result.warnings).toEqual([at(2, 'stray quotation mark')]);
+  });
+});
+
+describe('whole files', () => {
+  test.each([
+    ['empty', '', 'empty'],
+    ['only empty rows', '\uFEFF,,\r\n,,', 'empty'],
+    ['no header', `${A},Avo\n${B},Avo`, 'No header row'],
+    ['only a header', 'VIN,Make', 'no cargo rows'],
+    ['sorted with its header', `${A},Avo\nVIN,Make\n${B},Zed`, 'above the header'],
+    ['PDF', '%PDF-1.7\n', 'save it as CSV'],
+    ['old workbook', Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'), 'save it as CSV'],
+    ['cut-off workbook', Buffer.from('504b0304140006000800', 'hex'), 'save it as CSV'],
+    ['too large', Buffer.alloc(MAX_MANIFEST_BYTES + 1), 'larger than 16 MB'],
+    ['too long', 'x\n'.repeat(MAX_MANIFEST_ROWS + 1), 'more than 200000 rows'],
+    ['too wide', 'x,'.repeat(501), 'more than 500 columns'],
+    ['an endless cell', 'x'.repeat(4001), 'more than 4000 characters'],
+  ])('refuses a file: %s', async (_, content, cause) => {
+    const result = await readManifestFile(Buffer.from(content));
+    expect(result).toMatchObject({
+      outcome: 'refused',
+      errors: [{ message: expect.stringContaining(cause) }],
+    });
+  });
+
+  test('does not take a title for a picture', async () => {
+    expect(await read('BMW LOAD LIST', 'VIN', A)).toMatchObject(clean([{ vin: A }]));
+  });
+
+  test('refuses random bytes with a message', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.uint8Array({ maxLength: 400, size: 'max' }), async (bytes) => {
+        expect((await readManifestFile(bytes)).errors).not.toEqual([]);
+      }),
+      { seed: 6, numRuns: 300 },
+    );
+  });
+
+  test('reads 80,000 lines', async () => {
+    const rows = Array.from({ length: 80_000 }, (_, n) => `${vin(n)},Avo`);
+    const { lines, warnings } = await read('VIN,Make', rows.join('\n'), 'Total,"80,000 units"');
+    expect([lines.length, lines.at(-1).vin, warnings]).toEqual([80_000, vin(79_999), []]);
+  });
+});
