@@ -8,11 +8,11 @@ import {
   manifestRevisionSchema,
   pageOf,
 } from '@port-tally/domain';
-import { bytesBody, defineRoute, type Route } from '../http/route';
+import { bytesBody, defineRoute, idParams, type Route } from '../http/route';
 import { MAX_MANIFEST_BYTES } from '../manifest-file/limits';
 import { asReviser, importManifest, previewManifest } from '../services/manifest/importing';
 import { listLines, putLine } from '../services/manifest/lines';
-import { ANYONE_READS, idParams, PLANNERS_WRITE } from './desk-access';
+import { ANYONE_READS, PLANNERS_WRITE } from './desk-access';
 
 const takesLine = { access: PLANNERS_WRITE, body: lineInputSchema, reply: manifestLineSchema };
 const revises = { access: PLANNERS_WRITE, params: idParams, reply: manifestRevisionSchema };

@@ -16,7 +16,7 @@ import {
   traceQuerySchema,
   traceSchema,
 } from '@port-tally/domain';
-import { defineRoute, FileReply, fileReply, type Route } from '../http/route';
+import { defineRoute, FileReply, fileReply, idParams, type Route } from '../http/route';
 import { MANAGERS } from '../services/access';
 import { searchArchive, totalArchive } from '../services/reports/archive';
 import { listCargo } from '../services/reports/cargo-lists';
@@ -25,7 +25,7 @@ import { readEvents } from '../services/reports/events';
 import { listExceptions, resolveExceptions } from '../services/reports/exceptions';
 import { exportTally } from '../services/reports/tally-sheet';
 import { traceMovement } from '../services/reports/trace';
-import { ANYONE_READS, idParams, MANAGERS_READ, REVIEWERS_READ } from './desk-access';
+import { ANYONE_READS, MANAGERS_READ, REVIEWERS_READ } from './desk-access';
 
 export const reportRoutes: Route[] = [
   defineRoute({

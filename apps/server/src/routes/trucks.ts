@@ -1,7 +1,7 @@
 import { pageOf, truckInputSchema, truckQuerySchema, truckSchema } from '@port-tally/domain';
-import { defineRoute, type Route } from '../http/route';
+import { defineRoute, idParams, type Route } from '../http/route';
 import { listTrucks, putTruck } from '../services/trucks';
-import { ANYONE_READS, idParams, PLANNERS_WRITE } from './desk-access';
+import { ANYONE_READS, PLANNERS_WRITE } from './desk-access';
 
 const takesTruck = { access: PLANNERS_WRITE, body: truckInputSchema, reply: truckSchema };
 

@@ -6,9 +6,9 @@ import {
   voyageInputSchema,
   voyageQuerySchema,
 } from '@port-tally/domain';
-import { defineRoute, type Route } from '../http/route';
+import { defineRoute, idParams, type Route } from '../http/route';
 import { listVoyages, operateVoyage, putVoyage, showVoyage } from '../services/voyages';
-import { ANYONE_READS, idParams, PLANNERS_WRITE } from './desk-access';
+import { ANYONE_READS, PLANNERS_WRITE } from './desk-access';
 
 const changesVoyage = { access: PLANNERS_WRITE, params: idParams, reply: storedVoyageSchema };
 
