@@ -10,8 +10,15 @@ export type SessionState =
   | { status: 'storage-fault'; fault: unknown }
   /** `endedBy` is the server's failure code, when it was the server that ended the sign-in. */
   | { status: 'signed-out'; endedBy: string | null }
-  /** `offline`: the device checked the password, and the server has yet to. */
-  | { status: 'signed-in'; user: Profile; sites: Site[]; offline: boolean };
+  | {
+      status: 'signed-in';
+      user: Profile;
+      sites: Site[];
+      /** The device checked the password, and the server has yet to. */
+      offline: boolean;
+      /** An offline sign-in was restarted. Work is sent, but nothing arrives until `signIn` runs again. */
+      passwordNeeded: boolean;
+    };
 
 export interface DeviceSettings {
   deviceId: string;

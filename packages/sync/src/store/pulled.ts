@@ -1,0 +1,102 @@
+import type { Changes, SyncReply } from '@port-tally/domain';
+import type { SqlStatement } from '../ports';
+import type { Sql } from './database';
+import type { DeviceStore } from './device-store';
+import type { Verdict } from './outbox-rows';
+import { patched, type AnyRecord, type RecordKind } from './records';
+import { applyVerdicts } from './verdicts';
+
+export type Pulled = NonNullable<SyncReply['pulled']>;
+
+/** A scan that comes during a large pull waits for one slice at most. */
+const SLICE = 250;
+
+export function* slicesOf<Item>(items: Item[]): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += SLICE) yield items.slice(start, start + SLICE);
+}
+
+/** The server's copies, with this device's unacknowledged changes laid back over them. */
+export function underLocalChanges<Each extends AnyRecord>(store: DeviceStore, records: Each[]): Each[] {
+  const byId = new Map(records.map((record) => [record.id, record]));
+  for (const { state, patches = [] } of store.outbox.patching) {
+    for (const patch of state === 'queued' ? patches : []) {
+      const record = byId.get(patch.id);
+      if (record) byId.set(patch.id, patched(record, patch) as Each);
+    }
+  }
+  return [...byId.values()];
+}
+
+/** Stores one page of changes. The cursor goes last, so a page cut short is simply fetched again. */
+export async function applyPulled(
+  store: DeviceStore,
+  voyageId: string,
+  pulled: Pulled,
+  now: number,
+): Promise<void> {
+  const { epoch } = store.notes;
+  for (const [kind, all] of Object.entries(pulled.changes) as [RecordKind, AnyRecord[]][]) {
+    for (const slice of slicesOf(all)) {
+      await store.database.forSync(async (sql) => {
+        await store.commit(sql, {
+          filings: [{ voyageId, kind, epoch, records: underLocalChanges(store, slice) }],
+        });
+        await applyVerdicts(store, sql, acceptedByManager(store, slice), now);
+      });
+    }
+  }
+
+  await store.database.forSync(async (sql) => {
+    const before = store.notes.pulls[voyageId];
+    const sweep = pulled.restarted || before?.sweep;
+    if (sweep && !pulled.more) await dropWhatWasLost(store, sql, voyageId);
+    const { cursor } = pulled;
+    const mark = pulled.more ? { ...before, cursor, sweep } : { cursor, asOf: new Date(now).toISOString() };
+    await store.commit(sql, {
+      notes: { pulls: { ...store.notes.pulls, [voyageId]: mark } },
+      statements: forgetErasedDrivers(store.scope, pulled.changes),
+    });
+  });
+}
+
+/** The server shows held work to no one, so a held record that arrives has been accepted. */
+function acceptedByManager({ outbox }: DeviceStore, records: AnyRecord[]): Verdict[] {
+  return records.flatMap(({ id }) => {
+    const creator = outbox.creatorOf(id);
+    const parts = creator?.state === 'held' ? outbox.partsOf(creator.captureId) : [];
+    return parts
+      .filter(({ state }) => state === 'held')
+      .map((entry): Verdict => ({ entry, state: 'synced' }));
+  });
+}
+
+/** After a restore, drops the records that the server no longer has and this device did not make. */
+async function dropWhatWasLost(store: DeviceStore, sql: Sql, voyageId: string): Promise<void> {
+  await sql.commit([
+    {
+      sql: `DELETE FROM records WHERE scope = ? AND shelf = ? AND epoch <> ?
+            AND id NOT IN (SELECT entry ->> 'recordId' FROM writes)`,
+      params: [store.scope, voyageId, store.notes.epoch],
+    },
+  ]);
+  await store.reload(sql);
+}
+
+/** Clears an erased driver from other voyages' shelves, and from the synced write that named them. */
+function forgetErasedDrivers(scope: string, { drivers = [] }: Changes): SqlStatement[] {
+  const erased = drivers.filter(({ licenceIdHash }) => licenceIdHash === '').map(({ id }) => id);
+  if (erased.length === 0) return [];
+  const params = [scope, JSON.stringify(erased)];
+  return [
+    {
+      sql: `UPDATE records SET json = json_set(json, '$.name', '', '$.licenceIdHash', '')
+            WHERE scope = ? AND id IN (SELECT value FROM json_each(?))`,
+      params,
+    },
+    {
+      sql: `DELETE FROM writes WHERE scope = ? AND entry ->> 'recordId' IN (SELECT value FROM json_each(?))
+            AND seq NOT IN (SELECT seq FROM pending)`,
+      params,
+    },
+  ];
+}

@@ -1,0 +1,46 @@
+import { LIMITS } from '@port-tally/domain';
+import { DeviceRefusal } from '../api/failures';
+import type { Photos } from '../api/scanning';
+import { clerkOf, type Core } from '../core';
+import { found, takeTurn } from './capture';
+
+/** Puts a photo in the locker, before anything names it. Call during a turn. */
+export async function sealPhoto(
+  core: Core,
+  parent: { photoIds: string[] },
+  jpeg: Uint8Array,
+): Promise<string> {
+  if (parent.photoIds.length >= LIMITS.photosPerRecord) throw new DeviceRefusal('too-many-photos');
+  if (jpeg.length > LIMITS.photoBytes) throw new DeviceRefusal('photo-too-large');
+  const { photos } = core.runtime.ports;
+  const id = core.runtime.newRecordId();
+  await photos.put(id, jpeg).catch((cause: unknown) => {
+    throw new DeviceRefusal('not-saved', cause);
+  });
+  return id;
+}
+
+export function createPhotos(core: Core): Photos {
+  return {
+    add: (parent, jpeg) =>
+      takeTurn(core, async ({ book, capture }) => {
+        const { parentType, parentId } = parent;
+        const record = found(book.shelf[`${parentType}s`].get(parentId));
+        const id = await sealPhoto(core, record, jpeg);
+        const label =
+          'truckPlate' in record ? record.truckPlate : book.labelOf({ scanId: parentId, ...record });
+        await capture({
+          writes: [{ kind: 'photo', record: { id, parentType, parentId } }],
+          partOf: parentId,
+          label,
+        });
+        return id;
+      }),
+    async read(photoId) {
+      const kept = clerkOf(core) && (await core.runtime.ports.photos.get(photoId).catch(() => null));
+      return (
+        kept ?? core.client.requestBytes({ path: `/photos/${encodeURIComponent(photoId)}` }).catch(() => null)
+      );
+    },
+  };
+}
