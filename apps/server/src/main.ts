@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { version } from '../package.json';
 import { checkManifestCommand } from './commands/check-manifest';
+import { importManifestCommand } from './commands/import-manifest';
 import { provisioningCommands } from './commands/provisioning';
 import { readCodeCommand } from './commands/read-code';
 import { readFramesCommand } from './commands/read-frames';
@@ -17,6 +18,7 @@ const commands = [
   serveCommand,
   ...provisioningCommands,
   checkManifestCommand,
+  importManifestCommand,
   readCodeCommand,
   readFramesCommand,
   ...safekeepingCommands,

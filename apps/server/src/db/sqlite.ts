@@ -47,13 +47,15 @@ function prepare(file: Sqlite.Database, sql: string): SqliteStatement {
       const [batch] = parameters;
       if (!(batch instanceof RowBatch)) return statement.run(parameters);
       let changes = 0;
-      for (const row of batch.rows) changes += statement.run(row).changes;
+      for (const row of batch.rows) changes += statement.run(...row).changes;
       return { changes, lastInsertRowid: 0 };
     },
   };
 }
 
 function connect(file: Sqlite.Database): Connection {
+  // Otherwise `replace into` would slip past the trigger that guards the audit trail.
+  file.pragma('recursive_triggers=ON');
   const statements = new LRUCache<string, SqliteStatement>({
     max: CACHED_STATEMENTS,
     memoMethod: (sql) => prepare(file, sql),

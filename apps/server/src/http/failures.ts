@@ -1,6 +1,8 @@
+import type { FailureCode } from '@port-tally/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Failure } from '../failure';
 import { errorCode } from '../installation/setup-error';
+import { API_HEADERS } from './headers';
 import { bodyTooLarge } from './request-body';
 
 // A busy, full or unreachable store: the system's codes, SQLite's, and PostgreSQL's classes 08, 40, 53 and 57.
@@ -9,6 +11,9 @@ const PASSING_CODE =
 // The PostgreSQL client gives these no code.
 const PASSING_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+const LINGER_MS = 3_000;
+const LOGGED_REFUSALS: FailureCode[] = ['bad_credentials', 'wrong_pin', 'pin_locked', 'device_revoked'];
 
 function toFailure(error: Error & { statusCode?: number }, request: FastifyRequest): Failure {
   if (error instanceof Failure) return error;
@@ -19,6 +24,12 @@ function toFailure(error: Error & { statusCode?: number }, request: FastifyReque
   return new Failure(isPassing ? 'unavailable' : 'server_fault');
 }
 
+/** Hanging up on a client that is still sending would lose it the refusal, so the rest is dropped unread for a while. */
+function lingerOver({ raw }: FastifyRequest, reply: FastifyReply): void {
+  if (reply.raw.shouldKeepAlive) reply.removeHeader('connection');
+  setTimeout(() => raw.complete || raw.destroy(), LINGER_MS).unref();
+}
+
 /** The one error handler: every failure leaves as `{code, message}`. */
 export function sendFailure(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, retryAfterMs } = toFailure(error, request);
@@ -27,9 +38,10 @@ export function sendFailure(error: Error, request: FastifyRequest, reply: Fastif
   if (status >= 500 && !(error instanceof Failure)) {
     // Not the whole error: a database's carries the values of the row.
     request.log.error({ ...call, cause: errorCode(error), stack: error.stack }, 'request failed');
-  } else if (['bad_credentials', 'wrong_pin', 'pin_locked', 'device_revoked'].includes(code)) {
+  } else if (LOGGED_REFUSALS.includes(code)) {
     request.log.info({ ...call, address: request.ip }, 'request refused');
   }
+  if (code === 'too_large') lingerOver(request, reply);
   if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1_000));
-  reply.status(status).type('application/json').header('cache-control', 'no-store').send({ code, message });
+  reply.status(status).type('application/json').headers(API_HEADERS).send({ code, message });
 }

@@ -14,7 +14,8 @@ import { webApp } from './web-app';
 const REQUEST_TIMEOUT_MS = 300_000;
 // Outlasts a handheld's pauses between syncs, which spares its radio a handshake each time.
 const KEEP_ALIVE_MS = 330_000;
-const STOP_GRACE_MS = 10_000;
+const HANDSHAKE_TIMEOUT_MS = 30_000;
+const STOP_GRACE_MS = 5_000;
 const IDLE_SWEEP_MS = 50;
 
 interface ListenOptions extends Pick<ApiOptions, 'routes' | 'beforeCall'> {
@@ -53,7 +54,7 @@ export async function listen(context: ServerContext, options: ListenOptions): Pr
   const certificates = await certificateSource(context, settings, host);
   const certificate = await certificates.current();
   const app = fastify({
-    https: { ...tlsOptions(certificate), handshakeTimeout: 2 * STOP_GRACE_MS },
+    https: { ...tlsOptions(certificate), handshakeTimeout: HANDSHAKE_TIMEOUT_MS },
     logger: { level: settings.logLevel, stream: options.log, base: null },
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
@@ -62,6 +63,7 @@ export async function listen(context: ServerContext, options: ListenOptions): Pr
     keepAliveTimeout: KEEP_ALIVE_MS,
     return503OnClosing: false,
     forceCloseConnections: false,
+    // A device's id may be a name of full length, each character percent-encoded.
     routerOptions: { maxParamLength: LIMITS.nameLength * 9 },
     frameworkErrors: sendFailure,
   });

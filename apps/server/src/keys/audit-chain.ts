@@ -1,14 +1,14 @@
 import type { AuditCounterRow, AuditEventRow } from '../db/schema/audit';
 import type { OrganisationSealer } from './organisation-sealer';
 
-export const FIRST_LINK: Buffer = Buffer.alloc(16);
-export const BROKEN_LINK: Buffer = Buffer.alloc(16, 0xff);
+export const FIRST_LINK = 'first';
+export const BROKEN_LINK = 'broken';
 
 /** Covers every field and the event before, so an event cannot be changed, moved or removed unseen. */
-export function linkOf(sealer: OrganisationSealer, previous: Buffer, event: AuditEventRow): Buffer {
+export function linkOf(sealer: OrganisationSealer, previous: string, event: AuditEventRow): string {
   return sealer.auditDigest(
     JSON.stringify([
-      previous.toString('base64'),
+      previous,
       event.seq,
       event.site_id,
       event.voyage_id,
@@ -28,16 +28,16 @@ export function linkOf(sealer: OrganisationSealer, previous: Buffer, event: Audi
 export function chainEnd(
   sealer: OrganisationSealer,
   seq: number,
-  link: Buffer,
+  link: string,
 ): Omit<AuditCounterRow, 'org_id'> {
   return {
     last_seq: seq,
     last_link: link,
-    end_mark: sealer.auditDigest(`end ${seq} ${link.toString('base64')}`),
+    end_mark: sealer.auditDigest(`end ${seq} ${link}`),
   };
 }
 
 /** A restore may hand a sequence number out again, so the id takes a little of the link as well. */
 export function eventId({ seq, link }: Pick<AuditEventRow, 'seq' | 'link'>): string {
-  return `${seq}-${link.toString('hex', 0, 6)}`;
+  return `${seq}-${link.slice(0, 8)}`;
 }

@@ -55,9 +55,9 @@ export function decrypt(key: KeyObject, place: string, sealed: Uint8Array): Buff
   }
 }
 
-const DIGEST_BYTES = 16;
+const DIGEST_CHARACTERS = 22;
 
-/** HMAC-SHA-256, cut to 128 bits to keep rows and indexes small. */
-export function keyedDigest(key: KeyObject, text: string): Buffer {
-  return createHmac('sha256', key).update(text).digest().subarray(0, DIGEST_BYTES);
+/** HMAC-SHA-256 as base64url, cut to 132 bits to keep rows and indexes small. */
+export function keyedDigest(key: KeyObject, text: string): string {
+  return createHmac('sha256', key).update(text).digest('base64url').slice(0, DIGEST_CHARACTERS);
 }

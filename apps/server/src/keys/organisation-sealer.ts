@@ -25,7 +25,7 @@ export class OrganisationSealer extends Sealer {
     return this.#pinSecret.export();
   }
 
-  auditDigest(text: string): Buffer {
+  auditDigest(text: string): string {
     return keyedDigest(this.#auditKey, text);
   }
 }

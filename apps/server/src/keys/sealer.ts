@@ -31,6 +31,6 @@ export class Sealer {
 
   /** Equal values of one `kind`, such as `vin` or `plate`, give the same 22 characters. Normalise first. */
   lookup(kind: string, value: string): string {
-    return keyedDigest(this.#lookupKey, `${kind}/${value}`).toString('base64url');
+    return keyedDigest(this.#lookupKey, `${kind}/${value}`);
   }
 }

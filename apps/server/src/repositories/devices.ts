@@ -5,6 +5,8 @@ import type { DeviceRow } from '../db/schema/credentials';
 import { toInstant } from '../db/times';
 import { userNames, type User } from './users';
 
+const CONTACT_PRECISION_MS = 30_000;
+
 type Hardware = Pick<KnownDevice, 'id' | 'model' | 'scannerType' | 'ticketPrefix'>;
 
 async function toDevices(scope: Scope, rows: DeviceRow[]): Promise<KnownDevice[]> {
@@ -77,6 +79,7 @@ export async function recordSignIn(scope: Scope, device: Hardware, user: User, n
   });
 }
 
+/** Writes, and so waits for the disk, only when there is news or the last contact noted has aged. */
 export async function recordDeviceContact(
   { db, orgId }: Scope,
   { deviceId }: { deviceId: string },
@@ -93,6 +96,18 @@ export async function recordDeviceContact(
     .set({ last_seen_at: now, ...figures })
     .where('org_id', '=', orgId)
     .where('id', '=', deviceId)
+    .where((device) =>
+      device.or([
+        device('last_seen_at', '<=', now - CONTACT_PRECISION_MS),
+        ...(report
+          ? [
+              device('queue_length', '!=', report.queueLength),
+              device('refused_count', '!=', report.refusedCount),
+              device('battery_level', 'is distinct from', report.batteryLevel),
+            ]
+          : []),
+      ]),
+    )
     .execute();
 }
 

@@ -27,7 +27,7 @@ export async function verifyAuditTrail(
     for (let more = true; more;) {
       const page = await readChain(scope, last.seq, EVENTS_PER_READ);
       for (const event of page) {
-        if (!linkOf(scope.sealer, last.link, event).equals(event.link) && faults.length < FAULTS_LISTED) {
+        if (linkOf(scope.sealer, last.link, event) !== event.link && faults.length < FAULTS_LISTED) {
           faults.push(`Event ${event.seq} was changed, or an event just before it was removed.`);
         }
         if (awaited && awaited === eventId(event)) awaited = undefined;
@@ -38,7 +38,7 @@ export async function verifyAuditTrail(
       if (more) onProgress?.(events);
     }
     const counter = await findCounter(scope);
-    if (!counter?.end_mark.equals(chainEnd(scope.sealer, counter.last_seq, last.link).end_mark)) {
+    if (!counter || counter.end_mark !== chainEnd(scope.sealer, counter.last_seq, last.link).end_mark) {
       faults.push(`The trail does not end where it should: events after ${last.seq} were removed.`);
     }
     if (awaited) faults.push(`Event ${awaited} is not in the trail.`);

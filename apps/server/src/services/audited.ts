@@ -43,7 +43,7 @@ export async function withAuditTrail<Result>(
   const events: AuditEventRow[] = [];
   let seq = counter.last_seq;
   // Building on a forged end would make it genuine. Work goes on, and the chain stays visibly broken.
-  const isGenuine = chainEnd(sealer, seq, counter.last_link).end_mark.equals(counter.end_mark);
+  const isGenuine = chainEnd(sealer, seq, counter.last_link).end_mark === counter.end_mark;
   let link = isGenuine ? counter.last_link : BROKEN_LINK;
 
   const audit = (entry: AuditEntry): number => {

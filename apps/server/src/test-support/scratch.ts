@@ -18,7 +18,7 @@ async function runOnce(connectionString: string, statement: string): Promise<voi
   await client.query(statement).finally(() => client.end());
 }
 
-/** A temporary data folder and key file; with TEST_DATABASE_URL set, a PostgreSQL schema of its own too. */
+/** A temporary data folder and key file; with TEST_DATABASE_URL set, a PostgreSQL database of its own too. */
 export async function makeScratch(sharedUrl = process.env.TEST_DATABASE_URL): Promise<Scratch> {
   const folder = await mkdtemp(join(tmpdir(), 'port-tally-'));
   const env = {
@@ -26,16 +26,16 @@ export async function makeScratch(sharedUrl = process.env.TEST_DATABASE_URL): Pr
     PORT_TALLY_KEY_FILE: join(folder, 'keys', 'master.key'),
     DATABASE_URL: '',
   };
-  const schema = `test_${randomBytes(8).toString('hex')}`;
+  const database = `test_${randomBytes(8).toString('hex')}`;
   if (sharedUrl) {
-    await runOnce(sharedUrl, `create schema ${schema}`);
+    await runOnce(sharedUrl, `create database ${database}`);
     const url = new URL(sharedUrl);
-    url.searchParams.set('options', `-csearch_path=${schema}`);
+    url.pathname = `/${database}`;
     env.DATABASE_URL = url.href;
   }
   const remove = async (): Promise<void> => {
     await rm(folder, { recursive: true, force: true });
-    if (sharedUrl) await runOnce(sharedUrl, `drop schema ${schema} cascade`);
+    if (sharedUrl) await runOnce(sharedUrl, `drop database ${database} with (force)`);
   };
   return { folder, env, remove };
 }

@@ -4,9 +4,9 @@ import { statements, table, type SchemaStep } from './table';
 export interface AuditCounterRow {
   org_id: string;
   last_seq: number;
-  last_link: Buffer;
+  last_link: string;
   /** Keyed proof that the chain ends here, so that cutting off its tail shows. */
-  end_mark: Buffer;
+  end_mark: string;
 }
 
 /** Ids and non-personal values only: an event can never be edited, so erasure must not need to. */
@@ -26,7 +26,7 @@ export interface AuditEventRow {
   recorded_at: number;
   /** JSON. */
   detail: string | null;
-  link: Buffer;
+  link: string;
 }
 
 export interface AuditTables {
@@ -38,7 +38,7 @@ const REFUSAL = 'audit events cannot be changed or removed';
 
 export const auditSchema: SchemaStep[] = [
   table<AuditCounterRow>('audit_counters', {
-    columns: { org_id: 'text', last_seq: 'integer', last_link: 'bytes', end_mark: 'bytes' },
+    columns: { org_id: 'text', last_seq: 'integer', last_link: 'text', end_mark: 'text' },
     key: ['org_id'],
   }),
   table<AuditEventRow>('audit_events', {
@@ -56,7 +56,7 @@ export const auditSchema: SchemaStep[] = [
       at: 'integer',
       recorded_at: 'integer',
       detail: 'text?',
-      link: 'bytes',
+      link: 'text',
     },
     key: ['org_id', 'seq'],
     indexes: [{ on: ['org_id', 'entity_id', 'seq'] }],

@@ -19,6 +19,8 @@ interface TableDefinition<Row> {
   /** A type ending in `?` allows null. */
   columns: { [Name in keyof Row]: null extends Row[Name] ? `${ColumnType}?` : ColumnType };
   key: (keyof Row & string)[];
+  /** For many rows of hundreds of bytes under random keys. SQLite then appends them, and sorts only their keys. */
+  wide?: true;
   indexes?: { on: (keyof Row & string)[]; unique?: boolean; where?: string }[];
 }
 
@@ -29,7 +31,10 @@ export function statements(byEngine: Record<Engine, string[]>): SchemaStep {
   };
 }
 
-export function table<Row>(name: string, { columns, key, indexes = [] }: TableDefinition<Row>): SchemaStep {
+export function table<Row>(
+  name: string,
+  { columns, key, wide, indexes = [] }: TableDefinition<Row>,
+): SchemaStep {
   return async ({ db, engine }) => {
     let builder = db.schema.createTable(name).addPrimaryKeyConstraint(`${name}_key`, key as never[]);
     for (const [column, type] of Object.entries<string>(columns)) {
@@ -37,7 +42,7 @@ export function table<Row>(name: string, { columns, key, indexes = [] }: TableDe
       builder = builder.addColumn(column, sqlType, (it) => (type.endsWith('?') ? it : it.notNull()));
     }
     // Rows then live in the primary key's own tree, which saves a tree on every insert.
-    await (engine === 'sqlite' ? builder.modifyEnd(sql`without rowid`) : builder).execute();
+    await (engine === 'sqlite' && !wide ? builder.modifyEnd(sql`without rowid`) : builder).execute();
 
     for (const [position, { on, unique, where }] of indexes.entries()) {
       let index = db.schema
