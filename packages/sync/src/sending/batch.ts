@@ -44,7 +44,7 @@ export async function prepareBatch(store: DeviceStore, wanted: PendingEntry[]): 
   if (wanted.length === 0) return { entries: [], finish: (rest) => ({ json: { writes: [], ...rest } }) };
 
   const chunks: Uint8Array[] = [];
-  // Most of what remains is random ids, so a higher level costs time and saves little.
+  // Writes are so alike that a higher level costs time and saves little.
   const gzip = new Gzip({ level: 3, mtime: 0, mem: 4 }, (chunk) => chunks.push(chunk));
   const entries: PendingEntry[] = [];
   let characters = 0;

@@ -62,6 +62,7 @@ export class CargoIndex {
   private readonly linksByScan = new Lists<string>();
 
   constructor(
+    private readonly voyageId: string,
     private readonly shelf: Shelf,
     private readonly isCounted: (recordId: string) => boolean,
   ) {
@@ -150,7 +151,8 @@ export class CargoIndex {
       scans: pick(scanIds, this.shelf.scans),
       corrections: pick(linkedIds, this.shelf.corrections),
       incidents: pick(linkedIds, this.shelf.incidents),
-      tickets: pick(linkedIds, this.shelf.tickets),
+      // The site's other voyages send their unsettled tickets too, for the supervisor.
+      tickets: pick(linkedIds, this.shelf.tickets).filter(({ voyageId }) => voyageId === this.voyageId),
     };
   }
 

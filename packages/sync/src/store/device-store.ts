@@ -82,9 +82,8 @@ export class DeviceStore {
   }
 
   private async readBook(sql: Sql, voyageId: string): Promise<VoyageBook> {
-    const book = new VoyageBook(await readShelf(sql, this.scope, voyageId), (id) =>
-      this.outbox.isCounted(id),
-    );
+    const shelf = await readShelf(sql, this.scope, voyageId);
+    const book = new VoyageBook(voyageId, shelf, (id) => this.outbox.isCounted(id));
     this.books.set(voyageId, book);
     return book;
   }

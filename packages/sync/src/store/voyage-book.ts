@@ -16,13 +16,14 @@ export class VoyageBook {
   private holdsByCargo: Map<string, Incident> | null = null;
 
   constructor(
+    private readonly voyageId: string,
     readonly shelf: Shelf,
     readonly isCounted: (recordId: string) => boolean,
   ) {}
 
   /** Built when first needed, so that a manifest arriving in many parts is indexed once. */
   get index(): CargoIndex {
-    return (this.built ??= new CargoIndex(this.shelf, this.isCounted));
+    return (this.built ??= new CargoIndex(this.voyageId, this.shelf, this.isCounted));
   }
 
   /** Counts everything again at the next look. */

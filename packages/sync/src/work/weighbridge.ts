@@ -38,6 +38,8 @@ async function saveTicket(
     const record = {
       ...weights,
       ...placeOf(turn),
+      // The load is for the voyage that the truck first weighed in on.
+      voyageId: turn.book.shelf.weighings.get(weighingId ?? '')?.voyageId ?? turn.voyage.id,
       ticketNo: `${turn.keys.ticketPrefix}-${String(ticketsIssued).padStart(5, '0')}`,
       source: sourceOf(gross, tare),
       grossFrame: gross.rawFrame,
