@@ -35,11 +35,11 @@ export class RunningCount {
     const read = figure && settleFigure(figure, this.style, Number.isInteger);
     if (!read || 'error' in read) return null;
 
-    const text = row.cells.join(' ');
+    const coversAll = this.groupStart === 0 || row.cells.some((cell) => /grand/i.test(cell));
     const start = this.pieces - read.value;
-    if (/grand/i.test(text) ? start === 0 : this.starts.has(start)) return null;
-    const counted = this.pieces - (/sub/i.test(text) ? this.groupStart : 0);
-    return `The stated total is ${read.value}, but the lines add up to ${counted}.`;
+    if (coversAll ? start === 0 : this.starts.has(start)) return null;
+    const ofSection = coversAll ? '' : `, and those of the last section to ${this.pieces - this.groupStart}`;
+    return `The stated total is ${read.value}, but the lines add up to ${this.pieces}${ofSection}.`;
   }
 
   private statedIn(row: TableRow): Figure | null {

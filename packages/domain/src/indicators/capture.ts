@@ -1,5 +1,4 @@
 import type { IndicatorFrame } from './framer';
-import type { IndicatorReading } from './reading';
 
 export const INDICATOR_SILENCE_MS = 5000;
 const STABLE_FRAMES_NEEDED = 3;
