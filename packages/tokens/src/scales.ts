@@ -30,6 +30,7 @@ export const widths = {
   smallHandheld: 360,
   dialog: 480,
   quayColumn: 640,
+  reading: 800,
   sidebar: 256,
   sidebarFrom: 900,
   deskContent: 1152,

@@ -52,3 +52,8 @@ export function formatTonnes(tonnes: number): string {
 export function formatKgAsTonnes(kg: number): string {
   return formatTonnes(kg / 1000);
 }
+
+/** Short facts on one line. Those that are absent leave no gap. */
+export function joinFacts(...facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

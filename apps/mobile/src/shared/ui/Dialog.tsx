@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DensityContext, styleHook } from '../theme';
+import { IconButton } from './Button';
 import { ButtonPair, type ButtonPairProps } from './ButtonPair';
 import { Icon, TONE_ICONS } from './Icon';
 import { Row } from './Layout';
@@ -25,18 +26,13 @@ interface DialogProps extends DialogWords, ButtonPairProps {
   onDismiss: () => void;
   /** Twice the usual width, for a photo or a table. */
   wide?: boolean;
+  /** For a dialog whose two buttons are both decisions. */
+  closeButton?: boolean;
 }
 
-function Panel({
-  title,
-  message,
-  tone,
-  onDismiss,
-  wide,
-  action,
-  secondAction,
-  children,
-}: DialogProps): ReactNode {
+function Panel(props: DialogProps): ReactNode {
+  const { title, message, tone, onDismiss, wide, closeButton, action, secondAction, children } = props;
+  const { t } = useTranslation();
   const styles = useStyles();
   const padding = useGutter();
   const panelRef = useModalKeys(onDismiss);
@@ -58,6 +54,7 @@ function Panel({
               <Text step="title" role="heading" aria-level={2} grow>
                 {title}
               </Text>
+              {closeButton && <IconButton icon="close" label={t('close')} onPress={onDismiss} />}
             </Row>
             {Boolean(message) && <Text ink="second">{message}</Text>}
             {children}

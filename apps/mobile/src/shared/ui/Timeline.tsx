@@ -8,6 +8,8 @@ import { Text } from './Text';
 
 interface TimelineStepProps extends PropsWithChildren {
   title: string;
+  /** Stands beside the title. */
+  subject?: ReactNode;
   time: string;
   tone?: Tone;
   icon?: IconName;
@@ -18,6 +20,7 @@ interface TimelineStepProps extends PropsWithChildren {
 /** One dot and its line. Steps stand with no gap, in a list of any kind. */
 export function TimelineStep({
   title,
+  subject,
   time,
   tone = 'neutral',
   icon,
@@ -36,7 +39,10 @@ export function TimelineStep({
       </Column>
       <Column grow gap={4} style={!last && styles.spaced}>
         <Row justify="space-between" gap={0} wrap style={styles.head}>
-          <Text step="strong">{title}</Text>
+          <Row gap={0} wrap style={styles.what}>
+            <Text step={subject ? 'body' : 'strong'}>{title}</Text>
+            {subject}
+          </Row>
           <Text step="caption" ink="second">
             {time}
           </Text>
@@ -60,5 +66,6 @@ const useStyles = styleHook(({ colours }) => ({
   },
   line: { flex: 1, width: stroke.control, backgroundColor: colours.cardOutline },
   head: { minHeight: DOT, alignContent: 'center', columnGap: space[12] },
+  what: { flexShrink: 1, columnGap: space[8] },
   spaced: { paddingBottom: space[20] },
 }));

@@ -18,6 +18,19 @@ export const common = {
     days: '{{days}} days',
   },
   age: { now: 'just now', past: '{{duration}} ago' },
+  server: {
+    unreachable: 'The server cannot be reached. Check the network, then retry.',
+    unavailable: 'The server is briefly unavailable. Retry in a moment.',
+    live: 'Live',
+    stale: 'Stale',
+    staleSince: 'These figures are stale: last updated {{time}}',
+  },
+  site: { label: 'Site', all: 'All sites' },
+  photo: {
+    open: 'Photo {{number}}',
+    awaited: 'Photo not arrived yet',
+    reload: 'Reload photo',
+  },
   desk: {
     navigation: 'Main navigation',
     dashboard: 'Dashboard',

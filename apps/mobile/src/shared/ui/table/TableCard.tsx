@@ -7,7 +7,7 @@ import { useWidth } from '../use-width';
 import { type TableProps, TableTop, useSlices } from './TableFrame';
 import { mustStack, TableRow } from './TableRow';
 
-interface TableCardProps<Item> extends TableProps<Item> {
+export interface TableCardProps<Item> extends TableProps<Item> {
   /** Filters and figures that scroll away above the card. */
   above?: ReactNode;
   /** Under the last row: the next page's spinner or failure. */
