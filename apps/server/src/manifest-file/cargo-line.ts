@@ -89,11 +89,11 @@ function descriptionOf(entry: Entry): Read<string> {
     // A vehicle is proven by its number, but a shifted quantity could pass unnoticed.
     return hasVin ? { value, warning: message } : { error: message };
   }
-  if (hasVin || cellOf(entry, 'cargoType') || DESCRIBING_FIELDS.some((field) => cellOf(entry, field)))
-    return { value };
-  return {
-    error: `The row ${quotedRow(cells)} has no VIN, description or mark in its columns.`,
-  };
+  if (hasVin || value) return { value };
+  if (cellOf(entry, 'cargoType') || DESCRIBING_FIELDS.some((field) => cellOf(entry, field))) {
+    return { value, warning: 'The row has no description.' };
+  }
+  return { error: `The row ${quotedRow(cells)} has no VIN, description or mark in its columns.` };
 }
 
 function cargoTypeOf(entry: Entry): Read<CargoType> {

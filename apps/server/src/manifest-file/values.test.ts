@@ -120,3 +120,8 @@ describe('quantities', () => {
     expect(errors.map(({ row }) => row)).toEqual([2, 2, 4]);
   });
 });
+
+test('warns when the description is under a heading that is not known', async () => {
+  const result = await read('Marks;Lading;Qty', 'XM 1-4;Rebar;4');
+  expect(result.warnings).toEqual([{ row: 2, message: 'The row has no description.' }]);
+});
