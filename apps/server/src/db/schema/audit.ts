@@ -59,7 +59,8 @@ export const auditSchema: SchemaStep[] = [
       link: 'text',
     },
     key: ['org_id', 'seq'],
-    indexes: [{ on: ['org_id', 'entity_id', 'seq'] }],
+    // For the trace, and for the feed of a quiet site among busy ones.
+    indexes: [{ on: ['org_id', 'entity_id', 'seq'] }, { on: ['org_id', 'site_id', 'seq'] }],
   }),
   statements({
     sqlite: ['update', 'delete'].map(
