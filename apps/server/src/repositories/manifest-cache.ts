@@ -25,12 +25,18 @@ export async function manifestOf(
   scope: Scope,
   voyage: Pick<StoredVoyage, 'id' | 'manifestVersion'>,
 ): Promise<Manifest> {
-  const key = `${scope.orgId}/${voyage.id}`;
-  const cached = manifests.get(key);
+  const cached = manifests.get(`${scope.orgId}/${voyage.id}`);
   if (cached?.version === voyage.manifestVersion) return cached.manifest;
+  return rememberManifest(scope, voyage, await readPlacedLines(scope, voyage.id));
+}
 
-  const placed = await readPlacedLines(scope, voyage.id);
+/** For whoever has just stored every line of this version, and would otherwise unseal them all again. */
+export function rememberManifest(
+  scope: Scope,
+  voyage: Pick<StoredVoyage, 'id' | 'manifestVersion'>,
+  placed: readonly PlacedLine[],
+): Manifest {
   const manifest = { ...indexManifest(placed.map(({ plan }) => plan)), placed };
-  manifests.set(key, { version: voyage.manifestVersion, manifest });
+  manifests.set(`${scope.orgId}/${voyage.id}`, { version: voyage.manifestVersion, manifest });
   return manifest;
 }

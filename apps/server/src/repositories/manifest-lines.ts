@@ -10,6 +10,7 @@ import {
 import { insertRows, isOneOf, updateRows } from '../db/bulk';
 import { toFlag, type Scope } from '../db/connection';
 import type { ManifestCodeRow, ManifestLineRow } from '../db/schema/desk';
+import { latestSeq } from './audit';
 import { codeHash, endingHash } from './code-hashes';
 
 type LineText = Omit<LinePlan, 'id' | 'voyageId' | 'cargoType' | 'expectedQty' | 'withdrawn'>;
@@ -22,6 +23,13 @@ export interface PlacedLine {
   lineNoFromFile: boolean;
   /** The audit event of its last edit. Every line of one import shares it. */
   changedSeq: number;
+}
+
+/** About a week at a busy terminal. A search costs one more look-up for each era. */
+const EVENTS_PER_ERA = 50_000;
+
+function eraOf(seq: number): number {
+  return Math.floor(seq / EVENTS_PER_ERA);
 }
 
 function toPlan({ sealer }: Scope, row: ManifestLineRow): LinePlan {
@@ -84,15 +92,17 @@ export async function readLineCounts(
 }
 
 export function withTally(plan: LinePlan, counts: ReadonlyMap<string, number>): ManifestLine {
-  return { ...plan, tallied: inLineUnits(plan.cargoType, counts.get(plan.id) ?? 0) };
+  return Object.assign({}, plan, { tallied: inLineUnits(plan.cargoType, counts.get(plan.id) ?? 0) });
 }
 
 /** Lines on any voyage that may carry this code or end like it, latest import first. The caller compares the text. */
 export async function findLinesLike(scope: Scope, code: string): Promise<ManifestLine[]> {
+  const eras = Array.from({ length: eraOf(await latestSeq(scope)) + 1 }, (_, era) => era);
   const filed = await scope.db
     .selectFrom('manifest_codes')
     .select('line_id')
     .where('org_id', '=', scope.orgId)
+    .where(isOneOf(scope, 'era', eras))
     .where('code_hash', 'in', [codeHash(scope, code), endingHash(scope, code)])
     .orderBy('line_id', 'desc')
     .limit(LIMITS.pageSize)
@@ -120,10 +130,8 @@ function toRow(scope: Scope, { plan, position, lineNoFromFile, changedSeq }: Pla
   };
 }
 
-function toCodeRows(
-  scope: Scope,
-  { id, vin, chassisNo, containerNo, mark, billOfLading }: LinePlan,
-): ManifestCodeRow[] {
+function toCodeRows(scope: Scope, { plan, changedSeq }: PlacedLine): ManifestCodeRow[] {
+  const { id, vin, chassisNo, containerNo, mark, billOfLading } = plan;
   const numbers = [vin, chassisNo].filter((code) => code !== null);
   // Hundreds of cars share a bill of lading; other cargo often has nothing else to go by.
   const labels = [containerNo, mark, numbers.length === 0 ? billOfLading : null].filter(
@@ -133,7 +141,12 @@ function toCodeRows(
     ...numbers.map((code) => endingHash(scope, code)),
     ...labels.map((code) => codeHash(scope, code)),
   ];
-  return hashes.map((hash) => ({ org_id: scope.orgId, code_hash: hash, line_id: id }));
+  return hashes.map((hash) => ({
+    org_id: scope.orgId,
+    era: eraOf(changedSeq),
+    code_hash: hash,
+    line_id: id,
+  }));
 }
 
 /**
@@ -152,14 +165,22 @@ export async function saveLines(
     edited.map((line) => toRow(scope, line)),
     {
       key: ['org_id', 'id'],
-      update: ['position', 'cargo_type', 'expected_qty', 'withdrawn', 'changed_seq', 'sealed'],
+      update: [
+        'position',
+        'line_no_from_file',
+        'cargo_type',
+        'expected_qty',
+        'withdrawn',
+        'changed_seq',
+        'sealed',
+      ],
     },
   );
   await insertRows(
     scope,
     'manifest_codes',
-    edited.flatMap(({ plan }) => toCodeRows(scope, plan)),
-    { key: ['org_id', 'code_hash', 'line_id'] },
+    edited.flatMap((line) => toCodeRows(scope, line)),
+    { key: ['org_id', 'era', 'code_hash', 'line_id'] },
   );
   const places = moved.map(({ plan, position }) => ({ org_id: scope.orgId, id: plan.id, position }));
   await updateRows(scope, 'manifest_lines', ['org_id', 'id'], places);

@@ -92,7 +92,7 @@ export const reportRoutes: Route[] = [
     access: REVIEWERS_READ,
     query: traceQuerySchema,
     reply: traceSchema,
-    handle: ({ context, caller, query }) => traceMovement(context, caller, query.query),
+    handle: ({ context, caller, query }) => traceMovement(context, caller, query),
   }),
   defineRoute({
     method: 'GET',

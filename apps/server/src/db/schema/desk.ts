@@ -1,6 +1,6 @@
 import type { CargoType, VoyagePlan } from '@port-tally/domain';
 import type { Flag } from '../connection';
-import { statements, table, type SchemaStep } from './table';
+import { table, type SchemaStep } from './table';
 
 export interface VoyageRow {
   org_id: string;
@@ -48,6 +48,8 @@ export interface ManifestLineRow {
 /** Finds a line on any voyage by one of its codes. */
 export interface ManifestCodeRow {
   org_id: string;
+  /** Hashes scatter, so each stretch of history has its own: an import then rewrites only recent pages. */
+  era: number;
   code_hash: string;
   line_id: string;
 }
@@ -82,11 +84,7 @@ export interface DeskTables {
   capture_hours: CaptureHourRow;
 }
 
-/** Without it, the feed of a quiet site would read through every other site's events. */
-const EVENTS_BY_SITE = 'create index audit_events_by_site on audit_events (org_id, site_id, seq)';
-
 export const deskSchema: SchemaStep[] = [
-  statements({ sqlite: [EVENTS_BY_SITE], postgres: [EVENTS_BY_SITE] }),
   table<VoyageRow>('voyages', {
     columns: {
       org_id: 'text',
@@ -138,8 +136,8 @@ export const deskSchema: SchemaStep[] = [
     indexes: [{ on: ['org_id', 'voyage_id', 'position'] }],
   }),
   table<ManifestCodeRow>('manifest_codes', {
-    columns: { org_id: 'text', code_hash: 'text', line_id: 'text' },
-    key: ['org_id', 'code_hash', 'line_id'],
+    columns: { org_id: 'text', era: 'integer', code_hash: 'text', line_id: 'text' },
+    key: ['org_id', 'era', 'code_hash', 'line_id'],
   }),
   table<TruckRow>('trucks', {
     columns: {

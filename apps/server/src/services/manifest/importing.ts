@@ -3,7 +3,7 @@ import { v7 as timeOrderedId } from 'uuid';
 import { scopeOf, type ServerContext } from '../../context';
 import { readSnapshot } from '../../db/connection';
 import { Failure, found } from '../../failure';
-import { manifestOf } from '../../repositories/manifest-cache';
+import { manifestOf, rememberManifest } from '../../repositories/manifest-cache';
 import { readLineCounts, saveLines, type PlacedLine } from '../../repositories/manifest-lines';
 import { findVoyage } from '../../repositories/voyages';
 import type { Actor, Caller } from '../access';
@@ -114,45 +114,46 @@ export async function applyManifest(
   requireNotClosed(voyage);
   requirePreviewed(voyage, touched, previewedVersion);
 
-  await storeLines(
-    context,
-    tx,
-    voyage,
-    touched,
-    auditVoyage(tx, voyage, 'manifest.imported', summary.counts),
-  );
+  const importSeq = auditVoyage(tx, voyage, 'manifest.imported', summary.counts);
+  const placed = await storeLines(context, tx, voyage, revised, importSeq);
+  const stored = found(await findVoyage(tx, voyage.id));
+  rememberManifest(tx, stored, placed);
   await rematchVoyage(tx, voyage.id);
-  const { manifestVersion } = found(await findVoyage(tx, voyage.id));
-  return { outcome: 'imported', manifestVersion, ...summary };
+  return { outcome: 'imported', manifestVersion: stored.manifestVersion, ...summary };
 }
 
+/** Writes only the lines that differ, and gives the whole manifest as it then stands. */
 async function storeLines(
   { random }: ServerContext,
   tx: AuditedScope,
   voyage: StoredVoyage,
-  touched: RevisedLine[],
+  revised: RevisedLine[],
   importSeq: number,
-): Promise<void> {
+): Promise<PlacedLine[]> {
   // Ids that ascend keep a voyage's lines, and the scans indexed by them, together on disk.
-  const idParts = { msecs: tx.now, random: random.bytes(ID_BYTES) };
+  const idBytes = random.bytes(ID_BYTES);
   const edited: PlacedLine[] = [];
   const moved: PlacedLine[] = [];
-  for (const line of touched) {
+  const placed = revised.map((line) => {
     const { known, edit, content, withdrawn, position, lineNoFromFile } = line;
     if (known && !needsRewriting(line)) {
-      moved.push({ ...known, position });
-      continue;
+      const kept = { ...known, position };
+      if (known.position !== position) moved.push(kept);
+      return kept;
     }
-    const id = known?.plan.id ?? timeOrderedId({ ...idParts, seq: position });
+    const id = known?.plan.id ?? timeOrderedId({ msecs: tx.now, random: idBytes, seq: position });
     const changedSeq = edit
       ? auditLine(tx, voyage, id, withdrawn ? 'withdrawn' : 'updated', edit)
       : importSeq;
-    edited.push({
+    const rewritten = {
       plan: { id, voyageId: voyage.id, withdrawn, ...content },
       position,
       lineNoFromFile,
       changedSeq,
-    });
-  }
+    };
+    edited.push(rewritten);
+    return rewritten;
+  });
   await saveLines(tx, voyage.id, edited, moved);
+  return placed;
 }

@@ -1,12 +1,10 @@
 import {
-  voyageProgress,
   type CargoList,
   type CargoListQuery,
   type Incident,
   type ListedCargo,
   type ManifestLine,
   type Scan,
-  type StoredVoyage,
 } from '@port-tally/domain';
 import { scopeOf, type ServerContext } from '../../context';
 import { readSnapshot } from '../../db/connection';
@@ -16,7 +14,7 @@ import type { Caller } from '../access';
 import { pageByKey } from '../paging';
 import { voyageFor } from '../voyages';
 import { byId, idsIn, linked, recordsById } from './links';
-import { lineProgress, readVoyageCargo } from './voyage-cargo';
+import { isOpenHold, lineProgress, readVoyageCargo, shortfallOn } from './voyage-cargo';
 
 /** `key` orders the list: lines as on the manifest, records by capture time. */
 type Entry = ListedCargo & { key: string };
@@ -33,12 +31,6 @@ function lineEntries(lines: ManifestLine[], quantityOf: (line: ManifestLine) => 
 
 function recordEntry({ id, capturedAt }: Scan | Incident, rest: Omit<ListedCargo, 'id'>): Entry {
   return { key: capturedAt + id, id, ...rest };
-}
-
-function shortfallOn(voyage: StoredVoyage): (line: ManifestLine) => number {
-  // A ticket need not name its line, so a bulk line is never shown shorter than the voyage as a whole.
-  const tonnesLeft = voyageProgress(voyage).find(({ measure }) => measure === 'tonnes')?.remaining ?? 0;
-  return (line) => Math.min(lineProgress(line).remaining, line.cargoType === 'bulk' ? tonnesLeft : Infinity);
 }
 
 export async function listCargo(
@@ -71,9 +63,7 @@ export async function listCargo(
     const unmanifested = strays.map((stray) =>
       recordEntry(stray.scan, { ...stray, line: null, incident: null }),
     );
-    const held = incidents
-      .filter(({ category, status }) => category === 'hold' && status === 'open')
-      .map(incidentEntry);
+    const held = incidents.filter(isOpenHold).map(incidentEntry);
     const damaged = incidents.filter(({ category }) => category === 'damage').map(incidentEntry);
 
     const wanted = { missing, excess, unmanifested, held, damaged }[query.list];

@@ -2,6 +2,7 @@ import {
   KG_PER_TONNE,
   type Incident,
   type ManifestLine,
+  type Progress,
   type Scan,
   type StoredVoyage,
 } from '@port-tally/domain';
@@ -14,64 +15,73 @@ import { userNames } from '../../repositories/users';
 import type { Caller } from '../access';
 import { voyageFor } from '../voyages';
 import { byId, groupBy, idsIn, linked } from './links';
-import { lineProgress, readVoyageCargo, type VoyageCargo } from './voyage-cargo';
+import {
+  isOpenHold,
+  lineProgress,
+  readVoyageCargo,
+  shortfallOn,
+  type Shortfall,
+  type VoyageCargo,
+} from './voyage-cargo';
 
-const COLUMNS = {
-  lineNo: 'Line',
-  cargoType: 'Cargo type',
-  vin: 'VIN',
-  chassisNo: 'Chassis no',
-  containerNo: 'Container no',
-  mark: 'Mark',
-  billOfLading: 'Bill of lading',
-  port: 'Port',
-  description: 'Description',
-  measure: 'Unit',
-  expected: 'Expected',
-  tallied: 'Tallied',
-  status: 'Status',
-  damaged: 'Damaged',
-  held: 'On hold',
-  refused: 'Refused',
-  holdPosition: 'Position',
-  scannedAt: 'Last scanned (UTC)',
-  scannedBy: 'Scanned by',
-};
+interface Row {
+  cargo: Partial<ManifestLine>;
+  count: Pick<Progress, 'measure' | 'expected' | 'tallied'>;
+  status: string;
+  incidents?: Incident[];
+  /** The latest scan that stands. */
+  scan?: Scan;
+}
 
-type Row = { [Column in keyof typeof COLUMNS]?: string | number | null };
+function quantityIn({ incidents = [] }: Row, counts: (incident: Incident) => boolean): number {
+  return incidents.filter(counts).reduce((total, { quantity }) => total + quantity, 0);
+}
 
-function statusOf(line: ManifestLine): string {
+const COLUMNS: Record<string, (row: Row, names: Map<string, string>) => string | number | null | undefined> =
+  {
+    Line: ({ cargo }) => cargo.lineNo,
+    'Cargo type': ({ cargo }) => cargo.cargoType,
+    VIN: ({ cargo }) => cargo.vin,
+    'Chassis no': ({ cargo }) => cargo.chassisNo,
+    'Container no': ({ cargo }) => cargo.containerNo,
+    Mark: ({ cargo }) => cargo.mark,
+    'Bill of lading': ({ cargo }) => cargo.billOfLading,
+    Port: ({ cargo }) => cargo.port,
+    Description: ({ cargo }) => cargo.description,
+    Unit: ({ count }) => count.measure,
+    Expected: ({ count }) => count.expected,
+    Tallied: ({ count }) => count.tallied,
+    Status: ({ status }) => status,
+    Damaged: (row) => quantityIn(row, ({ category }) => category === 'damage'),
+    'On hold': (row) => quantityIn(row, isOpenHold),
+    Refused: (row) => quantityIn(row, ({ category }) => category === 'refusal'),
+    Position: ({ scan }) => scan?.holdPosition,
+    'Last scanned (UTC)': ({ scan }) => scan?.capturedAt,
+    'Scanned by': ({ scan }, names) => linked(names, scan?.userId),
+  };
+
+function statusOf(line: ManifestLine, shortfall: number): string {
   const { remaining, overBy } = lineProgress(line);
   if (overBy > 0) return 'excess';
   if (line.withdrawn) return 'withdrawn';
   if (remaining === 0) return 'complete';
+  if (shortfall === 0) return 'weighed';
   return line.tallied === 0 ? 'missing' : 'short';
-}
-
-function incidentCells(incidents: Incident[] = []): Row {
-  const sum = (counts: (incident: Incident) => boolean): number =>
-    incidents.filter(counts).reduce((total, { quantity }) => total + quantity, 0);
-  return {
-    damaged: sum(({ category }) => category === 'damage'),
-    held: sum(({ category, status }) => category === 'hold' && status === 'open'),
-    refused: sum(({ category }) => category === 'refusal'),
-  };
 }
 
 /** So that the sheet's tonnes add up to the voyage's, though a ticket need not name a line. */
 function unassignedTonnes(voyage: StoredVoyage, lines: ManifestLine[]): Row[] {
   const onLines = lines.reduce((tonnes, line) => tonnes + (line.cargoType === 'bulk' ? line.tallied : 0), 0);
   const kg = voyage.talliedKg - Math.round(onLines * KG_PER_TONNE);
-  const description = 'Weighed on tickets that name no bulk line';
-  return kg > 0
-    ? [{ cargoType: 'bulk', description, measure: 'tonnes', tallied: kg / KG_PER_TONNE, status: 'weighed' }]
-    : [];
+  const cargo = { cargoType: 'bulk', description: 'Weighed on tickets that name no bulk line' } as const;
+  const count = { measure: 'tonnes', expected: 0, tallied: kg / KG_PER_TONNE } as const;
+  return kg > 0 ? [{ cargo, count, status: 'weighed' }] : [];
 }
 
 function cargoRows(
   { lines, incidents, standing, strays }: VoyageCargo,
   scans: Map<string, Scan>,
-  names: Map<string, string>,
+  shortfallOf: Shortfall,
 ): Row[] {
   const latestByLine = new Map(standing.map((scan) => [scan.manifestLineId, scan]));
   const incidentsByScan = groupBy(incidents, (incident) => incident.scanId);
@@ -79,28 +89,19 @@ function cargoRows(
     incidents,
     (incident) => incident.manifestLineId ?? linked(scans, incident.scanId)?.manifestLineId,
   );
-  const scanCells = (scan: Scan | undefined): Row => ({
-    holdPosition: scan?.holdPosition,
-    scannedAt: scan?.capturedAt,
-    scannedBy: linked(names, scan?.userId),
-  });
-
   const manifested = lines.map((line) => ({
-    ...line,
-    ...lineProgress(line),
-    status: statusOf(line),
-    ...incidentCells(incidentsByLine.get(line.id)),
-    ...scanCells(latestByLine.get(line.id)),
+    cargo: line,
+    count: lineProgress(line),
+    status: statusOf(line, shortfallOf(line)),
+    incidents: incidentsByLine.get(line.id),
+    scan: latestByLine.get(line.id),
   }));
-  const unmanifested = strays.map(({ scan, quantity }) => ({
-    ...(scan.codeType === 'vin'
-      ? { vin: scan.value, measure: 'cars' }
-      : { mark: scan.value, measure: 'pieces' }),
-    expected: 0,
-    tallied: quantity,
+  const unmanifested = strays.map(({ scan, quantity }): Row => ({
+    cargo: scan.codeType === 'vin' ? { vin: scan.value } : { mark: scan.value },
+    count: { measure: scan.codeType === 'vin' ? 'cars' : 'pieces', expected: 0, tallied: quantity },
     status: 'unmanifested',
-    ...incidentCells(incidentsByScan.get(scan.id)),
-    ...scanCells(scan),
+    incidents: incidentsByScan.get(scan.id),
+    scan,
   }));
   return [...manifested, ...unmanifested];
 }
@@ -108,9 +109,11 @@ function cargoRows(
 // Where lists are divided by semicolons, a spreadsheet also starts a cell in the middle of our quoted text.
 const FORMULA_AFTER_DIVIDER = /([;\t\r\n])(?=[ "]*[=+\-@])/g;
 
-function toCsv(rows: Row[]): string {
-  return stringify(rows, {
-    columns: COLUMNS,
+function toCsv(rows: Row[], names: Map<string, string>): string {
+  const cells = Object.values(COLUMNS);
+  const records = rows.map((row) => cells.map((cellOf) => cellOf(row, names)));
+  return stringify(records, {
+    columns: Object.keys(COLUMNS),
     header: true,
     // Without the mark, Excel reads UTF-8 as its own code page.
     bom: true,
@@ -137,7 +140,10 @@ export async function exportTally(
     );
     return {
       fileName: `tally-${voyage.vesselName}-${voyage.voyageNo}.csv`,
-      csv: toCsv([...cargoRows(cargo, byId(scans), names), ...unassignedTonnes(voyage, cargo.lines)]),
+      csv: toCsv(
+        [...cargoRows(cargo, byId(scans), shortfallOn(voyage)), ...unassignedTonnes(voyage, cargo.lines)],
+        names,
+      ),
     };
   });
 }

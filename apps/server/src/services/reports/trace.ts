@@ -1,19 +1,8 @@
-import {
-  matchKey,
-  type Incident,
-  type LinePlan,
-  type Scan,
-  type Trace,
-  type Weighing,
-  type WeighTicket,
-} from '@port-tally/domain';
+import { matchKey, type LinePlan, type Trace, type TraceQuery } from '@port-tally/domain';
 import { scopeOf, type ServerContext } from '../../context';
 import { readSnapshot, type Scope } from '../../db/connection';
-import { findNewest, type CaptureTable } from '../../repositories/cargo-search';
-import { INCIDENTS } from '../../repositories/cargo/incidents';
-import type { ColumnOf, ReadableTable } from '../../repositories/cargo/record-table';
-import { SCANS } from '../../repositories/cargo/scans';
-import { TICKETS, WEIGHINGS } from '../../repositories/cargo/weights';
+import { findNewestLinks, type CaptureTable, type Links } from '../../repositories/cargo-search';
+import type { ColumnOf } from '../../repositories/cargo/record-table';
 import { CODE_ENDING_LENGTH, codeHash, endingHash, plateHash } from '../../repositories/code-hashes';
 import { readEventsAbout } from '../../repositories/event-feed';
 import { findLines, findLinesLike } from '../../repositories/manifest-lines';
@@ -25,32 +14,28 @@ import { toAuditEvent } from './events';
 import { idsIn } from './links';
 
 /** For each look-up. Far more than one car gathers, and a few days of a shuttle truck. */
-const NEWEST_RECORDS = 100;
-
-type Traced = Scan | Weighing | WeighTicket | Incident;
+const NEWEST_RECORDS = 50;
 
 /** Gathers the records of one movement, at the sites that the caller may read. */
 class Movement {
-  readonly records: Traced[] = [];
+  readonly records: Links[] = [];
   truncated = false;
 
   constructor(
     readonly scope: Scope,
     readonly siteIds: string[],
+    readonly before: number | undefined,
   ) {}
 
-  async gather<Name extends CaptureTable, Item extends Traced>(
-    table: ReadableTable<Name, Item>,
+  async gather<Name extends CaptureTable>(
+    table: Name,
     column: ColumnOf<Name>,
     values: string[],
-  ): Promise<Item[]> {
-    const read = await findNewest(this.scope, table, {
-      column,
-      values,
-      siteIds: this.siteIds,
-      limit: NEWEST_RECORDS + 1,
-    });
-    const kept = this.keepNewest(read);
+  ): Promise<Links[]> {
+    const { scope, siteIds, before } = this;
+    const kept = this.keepNewest(
+      await findNewestLinks(scope, table, { column, values, siteIds, before, limit: NEWEST_RECORDS + 1 }),
+    );
     this.records.push(...kept);
     return kept;
   }
@@ -84,16 +69,16 @@ async function linesNamed(movement: Movement, query: string): Promise<Trace['lin
 async function followLinks(movement: Movement, query: string, namedLineIds: string[]): Promise<void> {
   const { scope } = movement;
   const tickets = [
-    ...(await movement.gather(TICKETS, 'ticket_no_hash', [codeHash(scope, query)])),
-    ...(await movement.gather(TICKETS, 'plate_hash', [plateHash(scope, query)])),
+    ...(await movement.gather('tickets', 'ticket_no_hash', [codeHash(scope, query)])),
+    ...(await movement.gather('tickets', 'plate_hash', [plateHash(scope, query)])),
   ];
   const isEnding = matchKey(query).length === CODE_ENDING_LENGTH;
   const scans = [
-    ...(await movement.gather(SCANS, isEnding ? 'tail_hash' : 'code_hash', [
+    ...(await movement.gather('scans', isEnding ? 'tail_hash' : 'code_hash', [
       (isEnding ? endingHash : codeHash)(scope, query),
     ])),
     ...(await movement.gather(
-      SCANS,
+      'scans',
       'id',
       idsIn(tickets, (ticket) => ticket.scanId),
     )),
@@ -106,32 +91,33 @@ async function followLinks(movement: Movement, query: string, namedLineIds: stri
   );
   const cars = [...linkedLines.values()].filter(({ vin, chassisNo }) => vin ?? chassisNo);
   const lineIds = [...namedLineIds, ...cars.map(({ id }) => id)];
-  scans.push(...(await movement.gather(SCANS, 'manifest_line_id', lineIds)));
+  scans.push(...(await movement.gather('scans', 'manifest_line_id', lineIds)));
 
   const scanIds = scans.map(({ id }) => id);
-  tickets.push(...(await movement.gather(TICKETS, 'scan_id', scanIds)));
-  tickets.push(...(await movement.gather(TICKETS, 'manifest_line_id', lineIds)));
-  await movement.gather(INCIDENTS, 'scan_id', scanIds);
-  await movement.gather(INCIDENTS, 'manifest_line_id', lineIds);
-  await movement.gather(WEIGHINGS, 'plate_hash', [plateHash(scope, query)]);
+  tickets.push(...(await movement.gather('tickets', 'scan_id', scanIds)));
+  tickets.push(...(await movement.gather('tickets', 'manifest_line_id', lineIds)));
+  await movement.gather('incidents', 'scan_id', scanIds);
+  await movement.gather('incidents', 'manifest_line_id', lineIds);
+  await movement.gather('weighings', 'plate_hash', [plateHash(scope, query)]);
   await movement.gather(
-    WEIGHINGS,
+    'weighings',
     'id',
     idsIn(tickets, (ticket) => ticket.weighingId),
   );
 }
 
-export async function traceMovement(context: ServerContext, caller: Caller, query: string): Promise<Trace> {
+export async function traceMovement(
+  context: ServerContext,
+  caller: Caller,
+  { query, before }: TraceQuery,
+): Promise<Trace> {
   return readSnapshot(await scopeOf(context, caller), async (scope) => {
-    const movement = new Movement(scope, caller.readableSiteIds);
+    const movement = new Movement(scope, caller.readableSiteIds, before ? Date.parse(before) : undefined);
     const lines = await linesNamed(movement, query);
     const lineIds = lines.map(({ line }) => line.id);
     await followLinks(movement, query, lineIds);
 
-    const recordIds = movement.records.flatMap((record) => [
-      record.id,
-      ...('photoIds' in record ? record.photoIds : []),
-    ]);
+    const recordIds = movement.records.flatMap(({ id, photoIds }) => [id, ...photoIds]);
     const rows = (await readEventsAbout(scope, new Set([...lineIds, ...recordIds])))
       // Handhelds choose ids, so one id may also name some other record at another site.
       .filter((row) => movement.siteIds.includes(row.site_id ?? ''))

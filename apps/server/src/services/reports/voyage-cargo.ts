@@ -5,6 +5,7 @@ import {
   MEASURE_OF,
   progressOf,
   standingScans,
+  voyageProgress,
   type Progress,
   type Incident,
   type ManifestLine,
@@ -65,4 +66,16 @@ export async function readVoyageCargo(
 /** Nothing is expected of a withdrawn line, so whatever was tallied against it is excess. */
 export function lineProgress({ cargoType, tallied, expectedQty, withdrawn }: ManifestLine): Progress {
   return progressOf(MEASURE_OF[cargoType], tallied, withdrawn ? 0 : expectedQty);
+}
+
+export type Shortfall = (line: ManifestLine) => number;
+
+export function shortfallOn(voyage: StoredVoyage): Shortfall {
+  // A ticket need not name its line, so a bulk line is never shown shorter than the voyage as a whole.
+  const tonnesLeft = voyageProgress(voyage).find(({ measure }) => measure === 'tonnes')?.remaining ?? 0;
+  return (line) => Math.min(lineProgress(line).remaining, line.cargoType === 'bulk' ? tonnesLeft : Infinity);
+}
+
+export function isOpenHold({ category, status }: Incident): boolean {
+  return category === 'hold' && status === 'open';
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { labelSchema, pageQuerySchema } from '../fields';
+import { instantSchema, labelSchema, pageQuerySchema } from '../fields';
 import { LIMITS } from '../limits';
 import { incidentSchema, scanSchema } from '../records';
 import { manifestLineSchema, storedVoyageSchema, truckSchema, voyageSchema } from '../voyages';
@@ -35,7 +35,10 @@ export type CargoList = z.infer<typeof cargoListSchema>;
 export const traceQuerySchema = z.object({
   /** A VIN or its last six characters, another cargo code, a plate or a ticket number. */
   query: z.string().trim().min(1).max(LIMITS.codeLength),
+  /** Only records captured before this, to go further back in a trace that was truncated. */
+  before: instantSchema.optional(),
 });
+export type TraceQuery = z.infer<typeof traceQuerySchema>;
 
 export const traceSchema = z.object({
   /** Manifest lines that the query names, whether or not they were ever scanned. */
