@@ -7,3 +7,8 @@ overrides:
   'light-my-request>cookie': ^1.0.2
   'eslint>file-entry-cache': ^8.0.0
 onlyBuiltDependencies: [better-sqlite3-multiple-ciphers]
+patchedDependencies:
+  # Deletes the browser's database when it cannot take hold of the files, as during a reload.
+  '@evolu/sqlite-wasm@2.2.4': patches/@evolu__sqlite-wasm@2.2.4.patch
+  # On Android, scanning stalls after an empty frame and each remount leaks a decoder. Fixed in 58.0.9.
+  expo-camera@57.0.6: patches/expo-camera@57.0.6.patch
