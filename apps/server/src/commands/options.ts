@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 export interface DataOption {
   data?: string;
+  demo?: boolean;
 }
 
 /** A command that works on an installation's data. */

@@ -12,6 +12,7 @@ export const safekeepingCommands: Command[] = [
   dataCommand('verify-audit', 'check that no audit event was changed or removed')
     .argument('[organisation]', 'organisation code (default: all)')
     .option('--holds <event>', 'also require this event id, noted from an earlier run for that organisation')
+    .option('--demo', "use the demo's data folder")
     .option('--json', 'print one JSON line per organisation')
     .action(async (code: string | undefined, options: VerifyOptions) =>
       (await actions()).runVerifyAudit(code, options),

@@ -13,25 +13,15 @@ import { SetupError } from '../installation/setup-error';
 import { listOrganisations } from '../repositories/organisations';
 import { ROUTE_TABLE } from '../routes/route-table';
 import { standInSwitches, SWITCHES_PATH } from '../routes/stand-in-switches';
-import { isLoopback, reachableHosts } from '../tls/hosts';
+import { chooseHost, reachableHosts } from '../tls/hosts';
 import type { DataOption } from './options';
 import { demoNotes, demoRoutes, prepareDemo, publishedPasswordWorks } from './serve-demo';
 
 export interface ServeOptions extends DataOption {
   port: number;
   host?: string;
-  demo?: boolean;
   standIn?: boolean;
   force?: '503' | '403';
-}
-
-function chooseHost(asked: string | undefined, loopbackOnly: boolean): string {
-  if (!loopbackOnly) return asked ?? '0.0.0.0';
-  if (!asked || isLoopback(asked)) return asked ?? 'localhost';
-  throw new SetupError(
-    'The demo password is published, so the demo listens on loopback only. ' +
-      'To open it to other devices, run it with another password in PORT_TALLY_DEMO_PASSWORD.',
-  );
 }
 
 async function trustNotes(authority: string, folder: string): Promise<string[]> {
@@ -92,7 +82,7 @@ async function serveUntilStopped(
       switches ? standInNotes(address) : [],
       server.authority ? await trustNotes(server.authority, settings.dataDir) : [],
     ];
-    console.log(paragraphs.flatMap((lines) => (lines.length > 0 ? ['', ...lines] : [])).join('\n'), '\n');
+    console.log(paragraphs.flatMap((lines) => (lines.length > 0 ? ['', ...lines] : [])).join('\n') + '\n');
     await stopAsked;
   } finally {
     await server.stop();

@@ -24,11 +24,12 @@ export async function webApp(
     root: webDir,
     preCompressed: true,
     cacheControl: false,
-    setHeaders: (response, path) =>
+    setHeaders(response, path) {
       response.setHeader(
         'cache-control',
         HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      ),
+      );
+    },
   });
 
   const apiSegments = new Set(routes.map(({ path }) => firstSegment(path)));
