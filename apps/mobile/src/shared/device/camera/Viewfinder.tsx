@@ -1,0 +1,37 @@
+import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { reclaimScanner } from '../scanner/scanners';
+import { decodedText } from './label-gate';
+import type { ViewfinderProps } from './lens';
+import { pictureFrom } from './picture-file';
+
+const SYMBOLOGIES: BarcodeSettings = { barcodeTypes: ['code39', 'code128', 'datamatrix', 'qr', 'pdf417'] };
+
+export function Viewfinder({ ref, style, torch, onCode, onReady, onFailure }: ViewfinderProps): ReactElement {
+  const camera = useRef<CameraView>(null);
+
+  useEffect(() => reclaimScanner, []);
+
+  useImperativeHandle(ref, () => ({
+    async capture() {
+      if (!camera.current) throw new Error('The camera is closed.');
+      const shot = await camera.current.takePictureAsync({ quality: 0.9 });
+      return pictureFrom(shot.uri);
+    },
+  }));
+
+  return (
+    <CameraView
+      ref={camera}
+      style={style}
+      facing="back"
+      enableTorch={torch}
+      // Its white flash would blind a clerk at night.
+      animateShutter={false}
+      barcodeScannerSettings={onCode && SYMBOLOGIES}
+      onBarcodeScanned={onCode && ((result) => onCode(decodedText(result)))}
+      onCameraReady={onReady}
+      onMountError={onFailure}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** Metro's reference to a bundled asset. */
+  const asset: number;
+  export default asset;
+}

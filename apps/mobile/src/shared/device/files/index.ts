@@ -1,0 +1,2 @@
+export { FileTooLarge } from './requests';
+export { pickFile, printPage, saveTextFile } from './transfer';

@@ -1,0 +1,54 @@
+import type { Unsubscribe } from '@port-tally/sync';
+import { inForeground, watchForeground } from '../foreground';
+import { scannerMaker } from '../hardware';
+import { ruggedHandheld } from '../rugged-handheld';
+import { builtInScanner, type Broadcasts } from './built-in-scanner';
+import { LISTEN_FOR } from './makers';
+import { scanRouter } from './scan-router';
+import { watchWedge } from './wedge';
+import { wedgePayloads } from './wedge-payloads';
+
+function broadcastsOver(android: NonNullable<typeof ruggedHandheld>): Broadcasts {
+  return {
+    appId: android.packageName,
+    send: ({ action, toPackage = null, extras = {} }) =>
+      android.sendBroadcast(action, toPackage, JSON.stringify(extras)),
+    listen(onHeard) {
+      const listener = android.addListener('onBroadcast', onHeard);
+      android.startListening(LISTEN_FOR.actions, LISTEN_FOR.categories, LISTEN_FOR.extraNames);
+      return () => {
+        android.stopListening();
+        listener.remove();
+      };
+    },
+  };
+}
+
+const builtIn =
+  ruggedHandheld &&
+  builtInScanner(broadcastsOver(ruggedHandheld), scannerMaker, (text) =>
+    scans.deliver({ text, source: 'hardware' }),
+  );
+
+function startScanners(): Unsubscribe {
+  const follow = (foreground: boolean): void => (foreground ? builtIn?.claim() : builtIn?.release());
+  follow(inForeground());
+  const stops = [
+    watchForeground(follow),
+    watchWedge(wedgePayloads((text) => scans.deliver({ text, source: 'wedge' }))),
+    () => builtIn?.release(),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+export const scans = scanRouter(startScanners);
+
+/** Lights the built-in scanner's beam, as its trigger would. */
+export function pullTrigger(): void {
+  builtIn?.pullTrigger();
+}
+
+/** On some handhelds the camera and the imager share a bus, and using one switches the other off. */
+export function reclaimScanner(): void {
+  builtIn?.reclaim();
+}
