@@ -1,7 +1,7 @@
 export type RequestFailureKind =
   /** The device is on no network, so nothing was tried. */
   | 'no-network'
-  /** No connection. Android and browsers report a bad certificate this way too. */
+  /** No connection. Browsers report a bad certificate this way too. */
   | 'unreachable'
   | 'untrusted-certificate'
   /** No connection, and the device's clock is too wrong for any certificate to pass. */

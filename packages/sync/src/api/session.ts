@@ -7,7 +7,7 @@ export type Credentials = Omit<SignIn, 'device'>;
 export type SessionState =
   | { status: 'restoring' }
   /** The keystore or database would not open. Nothing was changed, and `launch` tries again. */
-  | { status: 'storage-fault'; fault: unknown }
+  | { status: 'storage-fault'; fault: unknown; message: string }
   /** `endedBy` is the server's failure code, when it was the server that ended the sign-in. */
   | { status: 'signed-out'; endedBy: string | null }
   | {

@@ -29,7 +29,7 @@ export function failureOfReply(status: number, text: string): RequestFailure {
 /** Why no connection was made, from what the platform's error says and how the clock looks. */
 export function connectionFailureKind(detail: string, clockLooksWrong: boolean): RequestFailureKind {
   if (clockLooksWrong || /NOT_?YET_?VALID/i.test(detail)) return 'wrong-clock';
-  return /CERT|UNABLE_TO_VERIFY|trust anchor|not verified/i.test(detail)
+  return /CERT_|certificat|chain validation|not verified/i.test(detail)
     ? 'untrusted-certificate'
     : 'unreachable';
 }

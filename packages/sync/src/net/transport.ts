@@ -102,7 +102,10 @@ export class Transport {
   }
 
   private connectionFailure(error: unknown): RequestFailure {
-    const detail = isAxiosError(error) ? `${error.code} ${error.message}` : String(error);
+    // React Native leaves the system's own words for the failure in place of the reply.
+    const detail = isAxiosError(error)
+      ? `${error.code} ${error.message} ${String((error.request as XMLHttpRequest | undefined)?.response)}`
+      : String(error);
     return new RequestFailure(connectionFailureKind(detail, this.runtime.time.deviceClockLooksWrong()));
   }
 }

@@ -11,6 +11,11 @@ export function tolerate(error: unknown): void {
   if (!(error instanceof RequestFailure || error instanceof DeviceRefusal)) throw error;
 }
 
+/** For `catch` on a call to the disk or keystore. */
+export function notSaved(cause: unknown): never {
+  throw new DeviceRefusal('not-saved', cause);
+}
+
 /** Work that no caller waits for. */
 class Errands {
   private readonly running = new Set<Promise<unknown>>();

@@ -2,6 +2,7 @@ import { photoSchema } from '@port-tally/domain';
 import { RequestFailure } from '../api/failures';
 import type { Core } from '../core';
 import { parseReply } from '../net/replies';
+import { notSaved } from '../runtime/runtime';
 import type { DeviceStore } from '../store/device-store';
 import type { PendingEntry, Verdict } from '../store/outbox-rows';
 import { applyVerdicts } from '../store/verdicts';
@@ -47,7 +48,7 @@ export class PhotoSender {
 
   private async upload(store: DeviceStore, entry: PendingEntry): Promise<Verdict | null> {
     const { core } = this;
-    const bytes = await core.runtime.ports.photos.get(entry.recordId).catch(() => null);
+    const bytes = await core.runtime.ports.photos.get(entry.recordId).catch(notSaved);
     if (!bytes) return { entry, state: 'refused', code: 'photo_missing' };
     const call = {
       method: 'PUT',

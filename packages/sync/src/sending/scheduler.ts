@@ -2,7 +2,7 @@ import { clerkOf, postOf, type Core } from '../core';
 import type { DeviceConditions } from '../ports';
 import { HOUR, MINUTE } from '../runtime/timekeeper';
 import type { DeviceStore } from '../store/device-store';
-import { prune } from '../store/pruning';
+import { keepHouse } from './housekeeping';
 import { Lane } from './lane';
 import { PhotoSender } from './photo-sender';
 import { RecordSender } from './record-sender';
@@ -165,9 +165,8 @@ export class Scheduler {
     const { store } = this;
     // Only just after the server has answered, when the device's clock is known to be about right.
     if (!store || this.hasWork || this.now - this.prunedAt < PRUNE_EVERY) return;
-    const { errands, ports, time, pulse } = this.core.runtime;
     this.prunedAt = this.now;
-    errands.run(prune(store, ports.photos, time.now()).then(() => pulse.beat()));
+    this.core.runtime.errands.run(keepHouse(this.core, store));
   }
 
   private review(): void {

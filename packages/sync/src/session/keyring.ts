@@ -2,7 +2,7 @@ import type { Identity } from '@port-tally/domain';
 import { Mutex } from 'async-mutex';
 import { dequal } from 'dequal';
 import { DeviceRefusal } from '../api/failures';
-import type { Runtime } from '../runtime/runtime';
+import { notSaved, type Runtime } from '../runtime/runtime';
 import { SecretDocument } from './secret-document';
 import type { Verifier } from './verifier';
 
@@ -85,9 +85,7 @@ export class Keyring {
       if (!this.contents.deviceId) throw new DeviceRefusal('not-saved');
       const next = { ...this.contents, ...change(this.contents) };
       if (dequal(next, this.contents)) return;
-      await this.document.write(next).catch((cause: unknown) => {
-        throw new DeviceRefusal('not-saved', cause);
-      });
+      await this.document.write(next).catch(notSaved);
       this.contents = next;
       this.runtime.pulse.beat();
     });

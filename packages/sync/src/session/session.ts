@@ -15,6 +15,10 @@ const SIGN_IN_REFUSALS: Partial<Record<string, DeviceRefusalCode>> = {
   device_revoked: 'device-revoked',
 };
 
+function storageFault(fault: unknown): SessionState {
+  return { status: 'storage-fault', fault, message: String(fault) };
+}
+
 export function createSession(core: Core, scheduler: Scheduler): Session & { restore(): Promise<void> } {
   const { runtime, keyring, access, transport, storage } = core;
   const turn = new Mutex();
@@ -47,16 +51,18 @@ export function createSession(core: Core, scheduler: Scheduler): Session & { res
       obstacle = null;
     } catch (error) {
       const fault = error instanceof DeviceRefusal ? error.cause : error;
-      obstacle = signedIn && account?.user.role !== 'manager' ? { status: 'storage-fault', fault } : null;
+      obstacle = signedIn && account?.user.role !== 'manager' ? storageFault(fault) : null;
     }
   }
 
   async function restore(): Promise<void> {
+    obstacle = { status: 'restoring' };
+    runtime.pulse.beat();
     try {
       await Promise.all([keyring.load(), core.power.read()]);
       await openStoreFor(keyring.accounts[0], keyring.signedIn !== null);
     } catch (fault) {
-      obstacle = { status: 'storage-fault', fault };
+      obstacle = storageFault(fault);
     }
   }
 

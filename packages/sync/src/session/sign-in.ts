@@ -57,6 +57,11 @@ export function prepareOfflineSignIn(
   runtime.errands.run(made.then((verifier) => keyring.amend(account, () => ({ verifier }))));
 }
 
+/** True once their last online sign-in here is too old to allow an offline one. */
+export function hasLapsed({ signedInAt }: Account, now: number): boolean {
+  return now - signedInAt > OFFLINE_SIGN_IN_LASTS;
+}
+
 export function findAccount(keyring: Keyring, { organisationCode, login }: Credentials): Account | undefined {
   const same = (kept: string | null, typed: string): boolean =>
     kept?.toLowerCase() === typed.trim().toLowerCase();
@@ -76,11 +81,7 @@ export async function checkOnDevice(
   const account = findAccount(keyring, credentials);
   if (!account?.verifier) throw new DeviceRefusal('first-sign-in-needs-network', cause);
   if (account.wrongOfflineTries >= OFFLINE_TRIES) throw new DeviceRefusal('offline-sign-in-locked', cause);
-  if (runtime.time.now() - account.signedInAt > OFFLINE_SIGN_IN_LASTS) {
-    // Dropped for good, so that turning the clock back does not revive it.
-    await keyring.amend(account, () => ({ verifier: null }));
-    throw new DeviceRefusal('offline-sign-in-expired', cause);
-  }
+  if (hasLapsed(account, runtime.time.now())) throw new DeviceRefusal('offline-sign-in-expired', cause);
   // Counted before the check, so that killing the app does not win a free try.
   await keyring.amend(account, ({ wrongOfflineTries }) => ({ wrongOfflineTries: wrongOfflineTries + 1 }));
   if (!(await verifies(account.verifier, credentials.password))) throw new DeviceRefusal('bad-credentials');

@@ -103,11 +103,15 @@ export function saveVerdicts(scope: string, verdicts: Verdict[], at: number): Sq
   ];
 }
 
-/** Queues again, under their original ids, all the writes that the server had acknowledged. */
-export function queueAcknowledgedAgain(scope: string): SqlStatement {
+/**
+ * Queues every kept write again, under its original id. That includes refused ones, which the server
+ * may have refused only for want of a record that it had lost.
+ */
+export function queueEverythingAgain(scope: string): SqlStatement {
   return {
-    sql: `REPLACE INTO pending (seq, resent) SELECT seq, 1 FROM writes
-          WHERE scope = ? AND seq NOT IN (SELECT seq FROM pending WHERE state <> 'held')`,
+    sql: `REPLACE INTO pending (seq, resent)
+          SELECT seq, coalesce(resent OR state = 'held', 1) FROM writes LEFT JOIN pending USING (seq)
+          WHERE scope = ?`,
     params: [scope],
   };
 }

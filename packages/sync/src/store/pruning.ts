@@ -1,6 +1,7 @@
 import type { PhotoLocker, SqlStatement } from '../ports';
+import { notSaved } from '../runtime/runtime';
 import { DAY, toInstant } from '../runtime/timekeeper';
-import type { Sql } from './database';
+import type { Database, Sql } from './database';
 import type { DeviceStore } from './device-store';
 import { without } from './notes';
 import { DIRECTORY } from './records';
@@ -38,6 +39,27 @@ export function prune(store: DeviceStore, locker: PhotoLocker, now: number): Pro
     if ([...store.outbox.entries].some(({ state }) => state === 'held')) await store.reload(sql);
     await dropUnusedPhotos(sql, locker);
   });
+}
+
+/** When the disk is full, gives up the photos that were kept only in case of a restore. */
+export function makeRoom(database: Database, locker: PhotoLocker): Promise<void> {
+  const syncedPhotos = `FROM writes WHERE body = '' AND seq NOT IN (SELECT seq FROM pending)`;
+  return database.forClerk(async (sql) => {
+    const rows = await sql.select<{ id: string }>({
+      sql: `SELECT entry ->> 'recordId' AS id ${syncedPhotos}`,
+    });
+    // Files first, since a full disk has no room even for a commit that deletes.
+    await Promise.all(rows.map(({ id }) => locker.remove(id))).catch(notSaved);
+    await sql.commit([{ sql: `DELETE ${syncedPhotos}` }]);
+  });
+}
+
+/** The users who have any write on this device, sent or not. */
+export async function readAuthorIds(sql: Sql): Promise<string[]> {
+  const rows = await sql.select<{ id: string }>({
+    sql: `SELECT DISTINCT entry ->> 'authorId' AS id FROM writes`,
+  });
+  return rows.map(({ id }) => id);
 }
 
 /** For a revoked device: everything goes but what has yet to be sent. */
@@ -80,6 +102,6 @@ async function dropUnusedPhotos(sql: Sql, locker: PhotoLocker): Promise<void> {
           UNION SELECT atom FROM notes, json_tree(notes.json) WHERE name = 'drafts'`,
   });
   const used = new Set(rows.map(({ id }) => id));
-  const unused = (await locker.list()).filter((id) => !used.has(id));
-  await Promise.all(unused.map((id) => locker.remove(id)));
+  const unused = (await locker.list().catch(notSaved)).filter((id) => !used.has(id));
+  await Promise.all(unused.map((id) => locker.remove(id))).catch(notSaved);
 }

@@ -1,8 +1,10 @@
 import type { Changes, SyncReply } from '@port-tally/domain';
+import { dequal } from 'dequal';
 import type { SqlStatement } from '../ports';
+import { toInstant } from '../runtime/timekeeper';
 import type { Sql } from './database';
 import type { DeviceStore } from './device-store';
-import type { Verdict } from './outbox-rows';
+import type { Entry, Verdict } from './outbox-rows';
 import { patched, type AnyRecord, type RecordKind } from './records';
 import { applyVerdicts } from './verdicts';
 
@@ -51,7 +53,7 @@ export async function applyPulled(
     const sweep = pulled.restarted || before?.sweep;
     if (sweep && !pulled.more) await dropWhatWasLost(store, sql, voyageId);
     const { cursor } = pulled;
-    const mark = pulled.more ? { ...before, cursor, sweep } : { cursor, asOf: new Date(now).toISOString() };
+    const mark = pulled.more ? { ...before, cursor, sweep } : { cursor, asOf: toInstant(now) };
     await store.commit(sql, {
       notes: { pulls: { ...store.notes.pulls, [voyageId]: mark } },
       statements: forgetErasedDrivers(store.scope, pulled.changes),
@@ -59,15 +61,23 @@ export async function applyPulled(
   });
 }
 
-/** The server shows held work to no one, so a held record that arrives has been accepted. */
+/** The server shows held work to no one, so a held record or change that arrives has been accepted. */
 function acceptedByManager({ outbox }: DeviceStore, records: AnyRecord[]): Verdict[] {
-  return records.flatMap(({ id }) => {
-    const creator = outbox.creatorOf(id);
-    const parts = creator?.state === 'held' ? outbox.partsOf(creator.captureId) : [];
-    return parts
-      .filter(({ state }) => state === 'held')
-      .map((entry): Verdict => ({ entry, state: 'synced' }));
-  });
+  return records.flatMap((record) =>
+    outbox
+      .partsOf(outbox.creatorOf(record.id)?.captureId ?? record.id)
+      .filter((entry) => entry.state === 'held' && isShownBy(record, entry))
+      .map((entry): Verdict => ({ entry, state: 'synced' })),
+  );
+}
+
+function isShownBy(record: AnyRecord, { creates, recordId, patches = [] }: Entry): boolean {
+  if (creates && recordId === record.id) return true;
+  // The server may have corrected the time at which a shift ended.
+  const timeless = (each: AnyRecord): object => ({ ...each, endedAt: null });
+  return patches.some(
+    (patch) => patch.id === record.id && dequal(timeless(patched(record, patch)), timeless(record)),
+  );
 }
 
 /** After a restore, drops the records that the server no longer has and this device did not make. */

@@ -35,14 +35,8 @@ export function shelve(shelf: Shelf, kind: RecordKind, records: AnyRecord[]): vo
   for (const record of records) byId.set(record.id, record);
 }
 
-export async function readShelf(sql: Sql, scope: string, name: string): Promise<Shelf> {
-  // One row for each kind: crossing to native code costs far more per row than per byte.
-  const rows = await sql.select<{ kind: RecordKind; list: string }>({
-    sql: `SELECT kind, group_concat(json ORDER BY rowid) AS list FROM records
-          WHERE scope = ? AND shelf = ? GROUP BY kind`,
-    params: [scope, name],
-  });
-  const shelf: Shelf = {
+export function emptyShelf(): Shelf {
+  return {
     voyages: new Map(),
     lines: new Map(),
     trucks: new Map(),
@@ -54,6 +48,16 @@ export async function readShelf(sql: Sql, scope: string, name: string): Promise<
     tickets: new Map(),
     incidents: new Map(),
   };
+}
+
+export async function readShelf(sql: Sql, scope: string, name: string): Promise<Shelf> {
+  // One row for each kind: crossing to native code costs far more per row than per byte.
+  const rows = await sql.select<{ kind: RecordKind; list: string }>({
+    sql: `SELECT kind, group_concat(json ORDER BY rowid) AS list FROM records
+          WHERE scope = ? AND shelf = ? GROUP BY kind`,
+    params: [scope, name],
+  });
+  const shelf = emptyShelf();
   for (const { kind, list } of rows) shelve(shelf, kind, JSON.parse(`[${list}]`) as AnyRecord[]);
   return shelf;
 }

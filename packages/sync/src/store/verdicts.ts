@@ -2,7 +2,7 @@ import type { WriteResult } from '@port-tally/domain';
 import type { Sql } from './database';
 import type { DeviceStore } from './device-store';
 import { isPhoto } from './outbox';
-import { queueAcknowledgedAgain, saveVerdicts, type PendingEntry, type Verdict } from './outbox-rows';
+import { queueEverythingAgain, saveVerdicts, type PendingEntry, type Verdict } from './outbox-rows';
 
 /** A write that the reply does not name by id has no verdict, and stays queued. */
 export function verdictsOn(batch: PendingEntry[], results: WriteResult[]): Verdict[] {
@@ -48,7 +48,7 @@ export async function followEpoch(store: DeviceStore, epoch: string): Promise<bo
   const restored = store.notes.epoch !== null;
   await store.database.forSync(async (sql) => {
     if (restored) {
-      await sql.commit([queueAcknowledgedAgain(store.scope)]);
+      await sql.commit([queueEverythingAgain(store.scope)]);
       await store.reload(sql);
     }
     await store.commit(sql, { notes: { epoch } });

@@ -5,6 +5,7 @@ import type { Stamp } from '../runtime/timekeeper';
 import type { Sql } from '../store/database';
 import type { Notes } from '../store/notes';
 import { deleteWrites, saveWrite, type Entry } from '../store/outbox-rows';
+import { makeRoom } from '../store/pruning';
 import { deleteRecords, patched, saveRecords, type Filing, type Patch } from '../store/records';
 import { effectOf, type CheckedWrite } from './effects';
 
@@ -38,20 +39,28 @@ export interface Turn extends Post {
   note(notes: Partial<Notes>): Promise<void>;
 }
 
+const DISK_FULL = /is full|ENOSPC|no space|quota/i;
+
 /** Runs `work` at the open shift, or at the post that `findPost` gives. */
-export function takeTurn<Result>(
+export async function takeTurn<Result>(
   core: Core,
   work: (turn: Turn) => Promise<Result>,
   findPost?: (sql: Sql) => Promise<Post>,
 ): Promise<Result> {
-  return core.storage.database.forClerk(async (sql) => {
-    const post = findPost ? await findPost(sql) : requirePost(core);
-    const note = async (notes: Partial<Notes>): Promise<void> => {
-      await post.store.commit(sql, { notes });
-      core.runtime.pulse.beat();
-    };
-    return work({ ...post, note, capture: (capture) => store(core, sql, post, capture) });
-  });
+  const { database } = core.storage;
+  const { pulse, errands, ports } = core.runtime;
+  try {
+    return await database.forClerk(async (sql) => {
+      const post = findPost ? await findPost(sql) : requirePost(core);
+      const note = (notes: Partial<Notes>): Promise<void> =>
+        post.store.commit(sql, { notes }).then(() => pulse.beat());
+      return work({ ...post, note, capture: (capture) => storeCapture(core, sql, post, capture) });
+    });
+  } catch (error) {
+    const isFull = error instanceof DeviceRefusal && DISK_FULL.test(String(error.cause));
+    if (isFull) errands.run(makeRoom(database, ports.photos));
+    throw error;
+  }
 }
 
 export function found<Value>(value: Value | null | undefined): Value {
@@ -66,7 +75,7 @@ interface Plan {
 }
 
 /** Records and queued writes go to disk in one transaction, so there is never one without the other. */
-async function store(core: Core, sql: Sql, post: Post, capture: Capture): Promise<void> {
+async function storeCapture(core: Core, sql: Sql, post: Post, capture: Capture): Promise<void> {
   const { store, voyage } = post;
   const { queued, made, patches } = plan(core, post, capture);
   const entries = queued.map(({ entry }) => entry);

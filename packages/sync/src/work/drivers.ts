@@ -61,10 +61,12 @@ async function recordDriver(
 
 function chips({ book, shift }: Post): Driver[] {
   const { scans, drivers } = book.shelf;
-  const met = book.index.licencesByShift
-    .of(shift.id)
-    .flatMap((id) => drivers.get(scans.get(id)?.driverId ?? '') ?? []);
-  const others = [...drivers.values()].sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
+  const { licencesByShift } = book.index;
+  const driversOf = (scanIds: readonly string[]): Driver[] =>
+    scanIds.flatMap((id) => drivers.get(scans.get(id)?.driverId ?? '') ?? []);
+  const met = driversOf(licencesByShift.of(shift.id));
+  const others = [...new Set([...licencesByShift.values()].flatMap(driversOf))];
+  others.sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
   // Two handhelds may each have added one person, and an erased driver has no hash.
   const byHash = new Map<string, Driver>();
   for (const driver of [...met.reverse(), ...others]) {

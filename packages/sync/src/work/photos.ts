@@ -1,7 +1,8 @@
 import { LIMITS } from '@port-tally/domain';
 import { DeviceRefusal } from '../api/failures';
 import type { Photos } from '../api/scanning';
-import { clerkOf, type Core } from '../core';
+import { postOf, type Core, type Post } from '../core';
+import { notSaved } from '../runtime/runtime';
 import { found, takeTurn } from './capture';
 
 /** Puts a photo in the locker, before anything names it. Call during a turn. */
@@ -14,10 +15,20 @@ export async function sealPhoto(
   if (jpeg.length > LIMITS.photoBytes) throw new DeviceRefusal('photo-too-large');
   const { photos } = core.runtime.ports;
   const id = core.runtime.newRecordId();
-  await photos.put(id, jpeg).catch((cause: unknown) => {
-    throw new DeviceRefusal('not-saved', cause);
-  });
+  await photos.put(id, jpeg).catch(notSaved);
   return id;
+}
+
+/** The locker also holds other sites' photos, which this clerk may not see. */
+function isOfVoyage({ book: { shelf }, store, voyage }: Post, photoId: string): boolean {
+  const drafts = store.notes.drafts[voyage.id] ?? [];
+  const parents = [
+    ...drafts,
+    ...shelf.incidents.values(),
+    ...shelf.tickets.values(),
+    ...shelf.scans.values(),
+  ];
+  return parents.some(({ photoIds }) => photoIds.includes(photoId));
 }
 
 export function createPhotos(core: Core): Photos {
@@ -37,7 +48,11 @@ export function createPhotos(core: Core): Photos {
         return id;
       }),
     async read(photoId) {
-      const kept = clerkOf(core) && (await core.runtime.ports.photos.get(photoId).catch(() => null));
+      const post = postOf(core);
+      const kept =
+        post && isOfVoyage(post, photoId)
+          ? await core.runtime.ports.photos.get(photoId).catch(() => null)
+          : null;
       return (
         kept ?? core.client.requestBytes({ path: `/photos/${encodeURIComponent(photoId)}` }).catch(() => null)
       );

@@ -1,0 +1,71 @@
+import { cpSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { makeScratch, startTestServer } from '@port-tally/server/test-support';
+import { vinNumbered } from '@port-tally/server/test-support/desk';
+import { expect, onTestFinished, test } from 'vitest';
+import { jpeg } from './support/device';
+import { cars, MINUTE, SECOND, Terminal } from './support/terminal';
+
+async function terminalWithBackups() {
+  const scratch = await makeScratch('');
+  onTestFinished(() => scratch.remove());
+  const terminal = await Terminal.open(cars(120), { scratch });
+  const [data, copy] = [scratch.env.PORT_TALLY_DATA_DIR, join(scratch.folder, 'copy')];
+
+  async function whileStopped(work) {
+    await terminal.server.stop();
+    work();
+    terminal.server = await startTestServer({ scratch, port: terminal.server.port, clock: terminal.clock });
+  }
+  async function restore() {
+    await whileStopped(() => {
+      rmSync(data, { recursive: true });
+      cpSync(copy, data, { recursive: true });
+    });
+    await terminal.server.context.db.updateTable('installation').set({ epoch: 'restored' }).execute();
+    await whileStopped(() => undefined);
+  }
+  return { terminal, backUp: () => whileStopped(() => cpSync(data, copy, { recursive: true })), restore };
+}
+
+test('after a restore from backup, handhelds send again what the server lost, and nothing doubles', async () => {
+  const { terminal, backUp, restore } = await terminalWithBackups();
+  const [clerk, colleague] = [await terminal.onShift(), await terminal.onShift('supervisor')];
+  await clerk.scanCars(1, 10);
+  await terminal.wait(2 * SECOND);
+  await backUp();
+
+  const bytes = jpeg();
+  await clerk.scanCars(11, 109);
+  const photoId = await colleague.photograph(await colleague.scanCar(110), bytes);
+  const line = { voyageId: terminal.voyage.id, lineNo: '121', cargoType: 'vehicle', vin: vinNumbered(121) };
+  await terminal.manage('post', '/manifest-lines', line);
+  await terminal.wait(2 * MINUTE);
+  expect(clerk.app.shifts.readiness.get().lines).toBe(121);
+  await restore();
+  expect(await terminal.totals()).toMatchObject({ talliedUnits: 10 });
+
+  await terminal.wait(4 * MINUTE);
+  expect([(await terminal.records()).length, await terminal.photo(photoId)]).toEqual([110, bytes]);
+  for (const device of [clerk, colleague]) {
+    expect([device.cars, device.status.unsynced, device.app.shifts.readiness.get().lines]).toEqual([
+      110, 0, 120,
+    ]);
+  }
+});
+
+test('a sign-in that the restore lost keeps its work waiting until its author signs in again', async () => {
+  const { terminal, backUp, restore } = await terminalWithBackups();
+  await backUp();
+  const clerk = await terminal.onShift();
+  await clerk.scanCars(1, 5);
+  await terminal.wait(2 * SECOND);
+  await restore();
+  await clerk.scanCar(6);
+  await terminal.wait(2 * MINUTE);
+  expect(clerk.app.queue.items.get()).toMatchObject([{ reason: 'author-must-sign-in' }]);
+
+  await clerk.signIn('operator');
+  await terminal.wait(2 * SECOND);
+  expect([clerk.status.unsynced, (await terminal.totals()).talliedUnits]).toEqual([0, 6]);
+});
