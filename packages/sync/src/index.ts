@@ -7,3 +7,4 @@ export type * from './api/scanning';
 export type * from './api/session';
 export { createHandheld } from './handheld';
 export type * from './ports';
+export { sourceOf } from './work/weighbridge';

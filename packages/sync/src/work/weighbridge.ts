@@ -11,7 +11,8 @@ import { checkPin } from './witness';
 
 const pinHoldersSchema = pageOf(pinHolderSchema);
 
-function sourceOf(...weights: Weight[]): WeighTicket['source'] {
+/** Manual unless an indicator gave every one of the weights. */
+export function sourceOf(...weights: Weight[]): WeighTicket['source'] {
   return weights.every(({ rawFrame }) => rawFrame) ? 'indicator' : 'manual';
 }
 
