@@ -1,1 +1,31 @@
-export const photos = {} as const;
+export const photos = {
+  count: 'Photos · {{taken}} of {{most}}',
+  add: 'Add photo',
+  numbered: 'Photo {{number}}',
+  taking: 'Photo {{number}} of {{most}}',
+  shutter: 'Take photo',
+  review: 'The photo just taken',
+  retake: 'Retake',
+  keep: 'Use photo',
+  remove: 'Remove photo',
+  discardTitle: 'Discard this photo?',
+  discard: 'Discard',
+  notTaken: 'The photo was not taken. Try again.',
+  unavailable: 'This photo is not on this device, and the server did not send it.',
+  camera: {
+    torchOn: 'Turn the torch on',
+    torchOff: 'Turn the torch off',
+    paused: 'Camera paused to save battery',
+    resume: 'Tap to resume',
+    undecided: 'The camera reads labels and takes photos',
+    allow: 'Allow the camera',
+    denied: 'Camera access is off',
+    deniedHint: 'Camera scans and photos are disabled. Hardware scanning and typing still work.',
+    openSettings: 'Open settings',
+    deniedInBrowser:
+      'Allow it in the browser’s site settings, for camera scans and photos. Hardware scanning still works.',
+    checkAgain: 'Check again',
+    failed: 'The camera did not start',
+    failedHint: 'Another app may be using it, or this device has none.',
+  },
+} as const;

@@ -1,1 +1,24 @@
-export const shift = {} as const;
+export const shift = {
+  title: 'Site & Shift',
+  site: 'Site',
+  voyages: 'Open voyages',
+  direction: { load: 'Loading', discharge: 'Discharging' },
+  start: 'Start shift',
+  resume: 'Resume shift',
+  dashboard: 'Open dashboard',
+  chooseVoyage: 'Choose a voyage first',
+  noSites: 'You are not assigned to a site — ask your manager',
+  noVoyages: 'No voyages open at this site — ask your manager',
+  unknownVoyages: 'This device has not fetched the site’s voyages yet',
+  checkAgain: 'Check again',
+  fromDevice: 'Server not reached — showing what this device last knew',
+  lastHandover: 'Last handover',
+  open: {
+    title: 'Your open shift',
+    since: 'Shift open since {{time}}',
+    hint: 'To work another voyage, resume this shift and end it at Handover.',
+  },
+  ready_one: 'Ready offline · 1 line as of {{time}}',
+  ready_other: 'Ready offline · {{lines}} lines as of {{time}}',
+  notReady: 'Manifest not fetched yet. Scans are kept, and matched once there is a network.',
+} as const;

@@ -1,1 +1,21 @@
-export const signIn = {} as const;
+export const signIn = {
+  subtitle: 'Sign in to start work',
+  action: 'Sign in',
+  organisationCode: 'Organisation code',
+  organisationCodeMissing: 'Enter your organisation code.',
+  login: 'Username or e-mail',
+  loginMissing: 'Enter your username or e-mail.',
+  password: 'Password',
+  passwordMissing: 'Enter your password.',
+  noAccount: 'No account, or forgotten your password? Ask your administrator.',
+  ended: 'Your sign-in has ended. Sign in again.',
+  workKept: 'Work saved on this device is kept.',
+  again: { why: 'Sign in again to hear of holds and others’ scans', title: 'Sign in as {{login}}' },
+  server: {
+    title: 'Your terminal’s server',
+    address: 'Server address',
+    change: 'Change the server, now {{address}}',
+    hint: 'Your IT team gives you this, such as https://tally.example.com',
+    unset: 'Not set',
+  },
+} as const;

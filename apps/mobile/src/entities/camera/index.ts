@@ -1,0 +1,2 @@
+export { CameraPane, type LiveCamera, Pane, PaneMessage } from './CameraPane';
+export { LabelReader } from './LabelReader';

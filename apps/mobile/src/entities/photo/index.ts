@@ -1,0 +1,2 @@
+export { PhotoCapture } from './PhotoCapture';
+export { PhotoStrip } from './PhotoStrip';

@@ -1,0 +1,39 @@
+import type { ScanView } from '@port-tally/sync';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatCount, formatTime, joinFacts } from '@/shared/lib/format';
+import { Card, Row, StatusBadge, Text } from '@/shared/ui';
+import { isCountedCargo } from './cargo-words';
+import { ScanCode, STANDING_LOOKS, standingOf, SyncBadge } from './ScanParts';
+
+interface ScanCardProps {
+  scan: ScanView;
+  timeZone: string;
+  onPress?: (scanId: string) => void;
+}
+
+export const ScanCard = memo(function ScanCard({ scan, timeZone, onPress }: ScanCardProps): ReactNode {
+  const { t } = useTranslation('tally');
+  const standing = standingOf(scan);
+  const facts = joinFacts(
+    isCountedCargo(scan) && t('quantity', { amount: formatCount(scan.quantity) }),
+    scan.holdPosition,
+    scan.driverName,
+    scan.photoIds.length > 0 && t('photos', { count: scan.photoIds.length }),
+  );
+  return (
+    <Card gap={4} onPress={onPress && (() => onPress(scan.id))}>
+      <Row gap={8} align="flex-start">
+        <Row gap={4} grow wrap>
+          <SyncBadge state={scan.syncState} />
+          {standing !== 'tallied' && (
+            <StatusBadge {...STANDING_LOOKS[standing]} label={t(`standing.${standing}`)} />
+          )}
+        </Row>
+        <Text ink="second">{formatTime(scan.capturedAt, timeZone)}</Text>
+      </Row>
+      <ScanCode scan={scan} />
+      {Boolean(facts) && <Text step="label">{facts}</Text>}
+    </Card>
+  );
+});

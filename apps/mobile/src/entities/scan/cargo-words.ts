@@ -1,0 +1,34 @@
+import type { LinePlan, Measure } from '@port-tally/domain';
+import type { ScanView } from '@port-tally/sync';
+import { i18n } from '@/shared/i18n';
+import { formatCount, joinFacts } from '@/shared/lib/format';
+
+export type Cargo = Pick<ScanView, 'codeType' | 'value' | 'line'>;
+
+export function amountText(measure: Measure, amount: number): string {
+  return i18n.t(`tally:amount.${measure}`, { count: amount, amount: formatCount(amount) });
+}
+
+export function lineName(line: LinePlan): string {
+  return line.description || i18n.t('tally:line.number', { lineNo: line.lineNo });
+}
+
+/** Cargo that has no label goes by its line's description. */
+export function scanLabel({ value, line }: Cargo): string {
+  return value || (line ? lineName(line) : '');
+}
+
+/** Goes under a code. Where there is no code, the description is the title and is not repeated. */
+export function lineCaption(line: LinePlan, code: string | null): string {
+  const billOfLading = line.billOfLading && i18n.t('tally:line.billOfLading', { number: line.billOfLading });
+  return joinFacts(code && line.description, line.port, isCountedLine(line) && billOfLading);
+}
+
+/** False for a line that names one car, which is tallied once and has no quantity. */
+export function isCountedLine(line: LinePlan): boolean {
+  return !(line.cargoType === 'vehicle' && (line.vin ?? line.chassisNo));
+}
+
+export function isCountedCargo({ codeType, line }: Cargo): boolean {
+  return codeType !== 'vin' && (!line || isCountedLine(line));
+}

@@ -1,0 +1,2 @@
+export { AppVersion } from './AppVersion';
+export { QUAY_ROLES, SignedInContext, useSignedIn } from './signed-in';

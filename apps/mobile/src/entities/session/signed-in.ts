@@ -1,0 +1,16 @@
+import type { Role } from '@port-tally/domain';
+import type { SessionState } from '@port-tally/sync';
+import { createContext, use } from 'react';
+
+type SignedInState = Extract<SessionState, { status: 'signed-in' }>;
+
+export const QUAY_ROLES: readonly Role[] = ['operator', 'supervisor'];
+
+export const SignedInContext = createContext<SignedInState | null>(null);
+
+/** The user and their own sites, for any screen behind the guard. */
+export function useSignedIn(): SignedInState {
+  const session = use(SignedInContext);
+  if (!session) throw new Error('useSignedIn was called outside a guarded group of routes.');
+  return session;
+}

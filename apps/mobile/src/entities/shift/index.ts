@@ -1,0 +1,4 @@
+export { OnShift, useShift } from './OnShift';
+export { ReadyOffline } from './ReadyOffline';
+export { useProgressCaption } from './use-progress-caption';
+export { voyageCaption } from './voyage-caption';

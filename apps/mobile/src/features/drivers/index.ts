@@ -1,0 +1,2 @@
+export { DriverChips } from './ui/DriverChips';
+export { DriverDialog } from './ui/DriverDialog';

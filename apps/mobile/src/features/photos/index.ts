@@ -1,0 +1,2 @@
+export { usePhotoTaking } from './model/use-photo-taking';
+export { ScanPhotos } from './ui/ScanPhotos';

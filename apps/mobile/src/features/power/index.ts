@@ -1,0 +1,2 @@
+export { powerFacts } from './model/power-words';
+export { useBackgroundSend } from './model/use-background-send';

@@ -1,0 +1,67 @@
+import type { ScanDetail } from '@port-tally/sync';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isCountedCargo, ScanCode, STANDING_LOOKS, standingOf, SyncBadge } from '@/entities/scan';
+import { useShift } from '@/entities/shift';
+import { formatClock, formatCount, joinFacts } from '@/shared/lib/format';
+import { Banner, Card, FactRows, Icon, Row, Text } from '@/shared/ui';
+
+/** What a glance must tell: did it count, and which cargo was it. */
+export function ScanVerdict({ scan }: { scan: ScanDetail }): ReactNode {
+  const { t } = useTranslation(['scanning', 'tally']);
+  const standing = standingOf(scan);
+  const { tone, icon } = STANDING_LOOKS[standing];
+  const stowed = joinFacts(
+    isCountedCargo(scan) && t('tally:quantity', { amount: formatCount(scan.quantity) }),
+    scan.holdPosition,
+  );
+  return (
+    <>
+      <Card tone={tone} gap={4} label={t('detail.result')}>
+        <Row justify="space-between" gap={8} wrap>
+          <Row gap={4}>
+            <Icon name={icon} size={28} ink={tone} />
+            <Text step="title" ink={tone}>
+              {t(`tally:standing.${standing}`)}
+            </Text>
+          </Row>
+          <SyncBadge state={scan.syncState} />
+        </Row>
+        <ScanCode scan={scan} />
+        {Boolean(stowed) && <Text step="heading">{stowed}</Text>}
+      </Card>
+      {scan.line?.withdrawn && <Banner tone="warning" text={t('detail.withdrawn')} />}
+      {scan.incidents.map(({ id, category, status, note }) => (
+        <Banner
+          key={id}
+          tone={status === 'open' ? 'fault' : 'neutral'}
+          icon={category === 'hold' ? 'hand-left' : 'warning'}
+          text={joinFacts(t(`detail.category.${category}`), t(`detail.status.${status}`))}
+          detail={note}
+        />
+      ))}
+    </>
+  );
+}
+
+export function CheckDigitWarning(): ReactNode {
+  const { t } = useTranslation('scanning');
+  return <Banner tone="warning" text={t('prompt.checkDigit')} detail={t('prompt.checkDigitHint')} />;
+}
+
+export function ScanFacts({ scan: { line, entry, capturedAt } }: { scan: ScanDetail }): ReactNode {
+  const { t } = useTranslation('scanning');
+  const { timezone } = useShift().site;
+  return (
+    <Card>
+      <FactRows
+        rows={[
+          { label: t('detail.time'), value: formatClock(capturedAt, timezone) },
+          line && { label: t('detail.line'), value: line.lineNo },
+          line?.billOfLading ? { label: t('detail.billOfLading'), value: line.billOfLading } : null,
+          { label: t('detail.entered'), value: t(`detail.entry.${entry}`) },
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+export { shiftAction } from './model/shift-action';
+export { useShiftChoice } from './model/use-shift-choice';
+export { LastHandoverCard } from './ui/LastHandoverCard';
+export { OpenShiftCard } from './ui/OpenShiftCard';
+export { VoyageChoice } from './ui/VoyageChoice';

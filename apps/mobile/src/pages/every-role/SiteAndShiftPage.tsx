@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QUAY_ROLES, useSignedIn } from '@/entities/session';
+import { QueueButton } from '@/features/queue';
+import { LastHandoverCard, OpenShiftCard, shiftAction, useShiftChoice, VoyageChoice } from '@/features/shift';
+import { Banner, type ButtonProps, IconButton } from '@/shared/ui';
+import { ScreenFrame } from '@/widgets/screen-frame';
+
+export function SiteAndShiftPage(): ReactNode {
+  const { t } = useTranslation(['shift', 'settings', 'common']);
+  const { user } = useSignedIn();
+  const choice = useShiftChoice();
+  const { openShift, site, refresh } = choice;
+  const onQuay = QUAY_ROLES.includes(user.role);
+  const toDashboard: ButtonProps = {
+    label: t('dashboard'),
+    icon: 'grid',
+    onPress: () => router.dismissTo('/desk'),
+  };
+  const retry = { label: t('common:retry'), onPress: refresh.refetch };
+
+  return (
+    <ScreenFrame
+      title={t('title')}
+      subtitle={user.displayName}
+      right={
+        <IconButton
+          icon="settings-outline"
+          label={t('settings:title')}
+          onPress={() => router.navigate('/settings')}
+        />
+      }
+      banner={
+        refresh.isError &&
+        site?.known && (
+          <Banner flush tone="waiting" icon="cloud-offline" text={t('fromDevice')} action={retry} />
+        )
+      }
+      action={onQuay ? shiftAction(choice) : toDashboard}
+    >
+      {openShift && <OpenShiftCard {...openShift} />}
+      {onQuay && !openShift && site?.lastHandover && <LastHandoverCard {...site.lastHandover} />}
+      <VoyageChoice {...choice} mayStart={onQuay && !openShift} />
+      {onQuay && <QueueButton />}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,12 @@
+import { createHandheld } from '@port-tally/sync';
+import { handheldPorts } from '@/shared/device/handheld-ports';
+import { pageOrigin } from './page-origin';
+
+/** The app's one store, queue and server client. */
+export const handheld = createHandheld(handheldPorts, { serverAddress: pageOrigin });
+
+/** The system may start the app for this alone, with no screen. */
+export async function sendQueued(): Promise<void> {
+  await handheld.launch();
+  await handheld.queue.sendQueued();
+}

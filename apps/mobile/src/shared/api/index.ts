@@ -1,0 +1,4 @@
+export { failureText, toastFailure } from './failure-text';
+export { handheld } from './handheld';
+export { queryClient } from './query-client';
+export { useLive, useLiveOnScreen } from './use-live';

@@ -1,0 +1,3 @@
+export { AppRoot } from './AppRoot';
+export { Guard } from './Guard';
+export { ScreenStack } from './ScreenStack';

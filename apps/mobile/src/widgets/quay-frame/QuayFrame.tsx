@@ -1,0 +1,15 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { ConnectionBanner } from '@/features/queue';
+import { PasswordNeeded } from '@/features/sign-in';
+import { ScreenFrame } from '@/widgets/screen-frame';
+
+export function QuayFrame({ banner, ...frame }: ComponentProps<typeof ScreenFrame>): ReactNode {
+  const banners = (
+    <>
+      <ConnectionBanner />
+      <PasswordNeeded />
+      {banner}
+    </>
+  );
+  return <ScreenFrame {...frame} banner={banners} />;
+}

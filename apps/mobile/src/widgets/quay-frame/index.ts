@@ -1,0 +1,2 @@
+export { CardList } from './CardList';
+export { QuayFrame } from './QuayFrame';

@@ -1,0 +1,1 @@
+export { QuayStack } from './QuayStack';

@@ -1,0 +1,2 @@
+export { StatusStrip } from './StatusStrip';
+export { TallyBoard } from './TallyBoard';
