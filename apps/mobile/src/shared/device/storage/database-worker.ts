@@ -31,6 +31,9 @@ function runAll(database: Database, statements: SqlStatement[]): void {
   }
 }
 
+// The library would warn on every start that a file system we do not use is missing.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: () => undefined } });
+
 const loading = loadSqlite();
 
 const databaseWorker = {
