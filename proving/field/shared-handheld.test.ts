@@ -190,3 +190,39 @@ test('the credentials of someone long gone are dropped, unless they still have w
   await expect(device.signIn('operator')).rejects.toMatchObject({ code: 'offline-sign-in-expired' });
   await expect(device.signIn('operator-b')).rejects.toMatchObject({ code: 'first-sign-in-needs-network' });
 });
+
+test.each([
+  ['while idle', (device, terminal) => terminal.wait(90 * SECOND)],
+  [
+    'at a sign-in',
+    (device) =>
+      device.app.session
+        .signOut()
+        .then(() => device.signIn('supervisor'))
+        .catch(() => device.quiet()),
+  ],
+])('a device that learns %s that it is revoked clears its cache', async (_, learn) => {
+  const terminal = await Terminal.open();
+  const clerk = await terminal.onShift();
+  await terminal.manage('patch', `/devices/${clerk.app.session.settings.get().deviceId}`, { revoked: true });
+  expect(await everythingStored(clerk.storage)).toContain(vinNumbered(1));
+  await learn(clerk, terminal);
+  expect(await everythingStored(clerk.storage)).not.toContain(vinNumbered(1));
+});
+
+test('a password reset ends the sign-in and the old password offline, and unsent work still counts', async () => {
+  const terminal = await Terminal.open();
+  const clerk = await terminal.onShift();
+  await terminal.wait(MINUTE);
+  await clerk.scanCar(1);
+  await terminal.manage('put', `/users/${terminal.org.users.operator.id}/password`, {
+    password: 'a-brand-new-password',
+  });
+  await terminal.wait(2 * SECOND);
+  expect([clerk.app.session.state.get().status, (await terminal.totals()).talliedUnits]).toEqual([
+    'signed-out',
+    1,
+  ]);
+  await clerk.setNetworked(false);
+  await expect(clerk.signIn('operator')).rejects.toMatchObject({ code: 'first-sign-in-needs-network' });
+});

@@ -87,6 +87,7 @@ export interface Weighbridge {
   openWeighings: Live<WeighingView[]>;
   /** The open shift's tickets, newest first. */
   tickets: Live<TicketView[]>;
+  ticket(ticketId: string): Live<TicketView | null>;
   /** Null for a plate that is not in the registry. */
   registryTare(plate: string): number | null;
   saveFirstPass(pass: Weight & Pick<Weighing, 'truckPlate' | 'pass'>): Promise<WeighingView>;
@@ -107,7 +108,7 @@ export type IncidentDraft = IncidentFields & Pick<Incident, 'id' | 'photoIds'>;
 export type IncidentView = Incident & { label: string; syncState: SyncState };
 
 export interface Incidents {
-  /** The voyage's open incidents, newest first. */
+  /** The site's open incidents, on any voyage, newest first. */
   open: Live<IncidentView[]>;
   /** Unfinished forms on this voyage. They survive restart and handover. */
   drafts: Live<IncidentDraft[]>;
@@ -123,7 +124,7 @@ export interface Incidents {
   close(incidentId: string, note: string): Promise<void>;
 }
 
-/** What a supervisor has to settle on the current voyage. */
+/** What a supervisor has to settle at the site. Duplicate scans are the current voyage's only. */
 export interface ReviewList {
   incidents: IncidentView[];
   awaitingWitness: TicketView[];

@@ -71,6 +71,7 @@ export interface Scanning {
   /** The newest `count` of `scans`, at a cost that does not grow with the shift. */
   latest(count: number): Live<ScanView[]>;
   detail(scanId: string): Live<ScanDetail | null>;
+  line(lineId: string): LineView | null;
   tally: Live<VoyageTally>;
   /** Lines with cargo still to come, in manifest order. */
   remaining: Live<LineView[]>;

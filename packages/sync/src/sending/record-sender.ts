@@ -1,6 +1,6 @@
 import { syncReplySchema, type SyncRequest } from '@port-tally/domain';
 import { RequestFailure } from '../api/failures';
-import { clerkOf, type Core } from '../core';
+import type { Core } from '../core';
 import { parseReply } from '../net/replies';
 import type { Destination } from '../net/transport';
 import type { Account } from '../session/keyring';
@@ -61,7 +61,8 @@ export class RecordSender {
   ): Promise<Exchange | 'may-not-read' | null> {
     const { core } = this;
     const reader = readerOf(core, store);
-    const authorId = batch.entries[0]?.authorId ?? clerkOf(core)?.account.user.id;
+    const lastUser = core.keyring.accounts.find(({ scope, quay }) => quay && scope === store.scope);
+    const authorId = batch.entries[0]?.authorId ?? lastUser?.user.id;
     if (!authorId) return null;
     if (!voyageId || authorId !== reader?.user.id) {
       return sendAsAuthor(core, store, authorId, (to, author) => this.post(store, to, author, batch));

@@ -46,6 +46,8 @@ export class Scheduler {
       longestBackoff: 5 * MINUTE,
     });
     core.captures.add(({ urgent }) => this.onCapture(urgent));
+    // Only a sync reply says what else the device must drop.
+    core.access.turnedAway.add(() => core.runtime.errands.run(this.records.runNow()));
     core.power.changes.add((before) => this.onConditions(before));
   }
 

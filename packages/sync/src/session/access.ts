@@ -3,14 +3,13 @@ import { RequestFailure } from '../api/failures';
 import type { Credentials } from '../api/session';
 import { parseReply } from '../net/replies';
 import type { Destination } from '../net/transport';
+import { Listeners } from '../runtime/pulse';
 import { SECOND } from '../runtime/timekeeper';
 import { isSameAccount, type Account } from './keyring';
 import { askServer, prepareOfflineSignIn, type SignInParts } from './sign-in';
 
 /** A token this near its end is renewed first, so that it cannot lapse during a slow upload. */
 const RENEW_EARLY = 30 * SECOND;
-/** After these, the password must not open the device offline either. */
-const BARRED = ['account_disabled', 'device_revoked', 'bad_credentials'];
 const ENDS_ON_ANY_CALL = ['account_disabled', 'device_revoked', 'sign_in_ended'];
 const ENDS_ON_RENEWAL = [...ENDS_ON_ANY_CALL, 'bad_credentials', 'licence_inactive'];
 
@@ -21,6 +20,8 @@ function refusal(code: string): RequestFailure {
 /** Holds the access token and renews it. Only the server's explicit refusal ends a sign-in. */
 export class Access {
   endedBy: string | null = null;
+  /** Told when the server ends or refuses a sign-in for cause. */
+  readonly turnedAway = new Listeners();
   private token: { signInId: string; value: string; renewAt: number } | null = null;
   private renewal: { signInId: string; token: Promise<string> } | null = null;
   /** An offline sign-in's password, kept in memory only until the server has checked it too. */
@@ -52,7 +53,8 @@ export class Access {
   /** `code` is the server's reason, or null when the user signs out. */
   async end(code: string | null): Promise<void> {
     this.endedBy = code;
-    const barred = BARRED.includes(code ?? '');
+    // Someone whom the server has turned away must not get back in offline.
+    const barred = code !== null;
     await this.parts.keyring.update(({ accounts }) => ({
       signIn: null,
       accounts: accounts
@@ -61,6 +63,7 @@ export class Access {
     }));
     this.token = null;
     this.unchecked = null;
+    if (barred) this.turnedAway.tell();
   }
 
   /** Makes a call as the signed-in user, and repeats it once if it was the token that was refused. */

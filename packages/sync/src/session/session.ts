@@ -94,6 +94,7 @@ export function createSession(core: Core, scheduler: Scheduler): Session & { res
     const code = SIGN_IN_REFUSALS[error.code ?? ''];
     const known = findAccount(keyring, credentials);
     if (known && code && code !== 'bad-credentials') await keyring.amend(known, () => ({ verifier: null }));
+    if (code === 'device-revoked') access.turnedAway.tell();
     throw code ? new DeviceRefusal(code, error) : error;
   }
 

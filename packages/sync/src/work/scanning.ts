@@ -122,6 +122,11 @@ export function createScanning(core: Core): Scanning {
     scans: liveAtPost(core, [], (post) => latest(post, Infinity)),
     latest: (count) => liveAtPost(core, [], (post) => latest(post, count)),
     detail: (scanId) => liveAtPost(core, null, (post) => detail(post, scanId)),
+    line(lineId) {
+      const post = postOf(core);
+      const line = post?.book.shelf.lines.get(lineId);
+      return post && line ? viewLine(post, line) : null;
+    },
     tally: liveAtPost(core, NO_TALLY, viewTally),
     remaining: liveAtPost(core, [], (post) =>
       [...post.book.shelf.lines.values()]

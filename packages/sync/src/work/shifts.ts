@@ -64,8 +64,8 @@ function begin({ shift: { id, siteId, voyageId }, voyage, capture }: Turn): Prom
 
 async function end(turn: Turn, handoverNote: string): Promise<HandoverSummary> {
   const { shift, store, account } = turn;
-  // What waits on this device says nothing of another operator's.
-  const counts = { ...countShift(turn), ...(shift.userId === account.user.id ? {} : { unsynced: 0 }) };
+  // Another operator's handheld may still hold scans, so their counts are left open.
+  const counts = shift.userId === account.user.id ? countShift(turn) : null;
   const { workingShiftId, positions } = store.notes;
   await turn.capture({
     writes: [{ kind: 'shift-close', record: { id: shift.id, handoverNote, counts } }],

@@ -101,6 +101,8 @@ export function createWeighbridge(core: Core): Weighbridge {
   return {
     openWeighings: liveAtPost(core, [], openWeighings),
     tickets: liveAtPost(core, [], (post) => ticketsWhere(post, ({ shiftId }) => shiftId === post.shift.id)),
+    ticket: (ticketId) =>
+      liveAtPost(core, null, (post) => ticketsWhere(post, ({ id }) => id === ticketId)[0] ?? null),
     registryTare(plate) {
       const post = postOf(core);
       return post && registryTareOf(post.book, plate);
