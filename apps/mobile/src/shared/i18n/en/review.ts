@@ -1,1 +1,23 @@
-export const review = {} as const;
+export const review = {
+  title: 'Review',
+  empty: 'Nothing to review',
+  emptyHint: 'Incidents, weighings that need you and cars scanned twice appear here.',
+  supervisorsOnly: 'Review is for supervisors',
+  supervisorsOnlyHint: 'A supervisor can also enter their PIN on your Weigh and Incident screens.',
+  awaitingWitness: 'Awaiting a witness',
+  rivalTickets: 'Second tickets for one weighing',
+  doubleWeighings: 'Trucks weighed in twice',
+  staleWeighings: 'Weighings open over 12 hours',
+  duplicateScans: 'Cars scanned twice',
+  duplicateHint: 'The car counts once, at its latest position.',
+  void: 'Void',
+  otherOpenShifts: 'Other open shifts',
+  shift: {
+    since: 'Open since {{time}}',
+    close: 'Close shift',
+    closeTitle: 'Close the shift of {{name}}',
+    closeMessage: 'For a handheld that is lost or flat. Work still on it is accepted when it arrives.',
+    note: 'Handover note',
+    noteMissing: 'Say why you are closing it',
+  },
+} as const;

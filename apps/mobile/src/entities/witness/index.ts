@@ -1,0 +1,1 @@
+export { WitnessDialog } from './WitnessDialog';

@@ -1,0 +1,39 @@
+import { incidentCategorySchema, LIMITS } from '@port-tally/domain';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CargoLinkField } from '@/entities/cargo-link';
+import { QuantityField } from '@/entities/scan';
+import { ChoiceChips, FormField } from '@/shared/ui';
+import type { IncidentForm } from '../model/use-incident-form';
+import { PhotoTile } from './PhotoTile';
+
+export function IncidentFields({ form }: { form: IncidentForm }): ReactNode {
+  const { t } = useTranslation('incidents');
+  const { control } = form;
+  const category = useController({ control, name: 'category' }).field;
+  const quantity = useController({ control, name: 'quantity' }).field;
+  const cargo = useController({ control, name: 'cargo' });
+
+  return (
+    <>
+      <ChoiceChips
+        hideLabel
+        label={t('categoryLabel')}
+        hint={t(`effect.${category.value}`)}
+        options={incidentCategorySchema.options.map((value) => ({ value, label: t(`category.${value}`) }))}
+        value={category.value}
+        onChange={category.onChange}
+      />
+      <CargoLinkField
+        label={t('cargo.prompt')}
+        value={cargo.field.value}
+        onChange={cargo.field.onChange}
+        error={cargo.fieldState.error && t('cargo.missing')}
+      />
+      <PhotoTile form={form} />
+      <FormField multiline control={control} name="note" label={t('note')} maxLength={LIMITS.noteLength} />
+      <QuantityField value={quantity.value} onChange={quantity.onChange} />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { IndicatorPanel } from './ui/IndicatorPanel';
+export { PairingForm } from './ui/PairingForm';

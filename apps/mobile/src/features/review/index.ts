@@ -1,0 +1,2 @@
+export { DuplicateCard } from './ui/DuplicateCard';
+export { OpenShiftCard } from './ui/OpenShiftCard';
