@@ -13,6 +13,7 @@ export { FormField } from './FormField';
 export { Icon, type IconName } from './Icon';
 export { Column, Row, Rule } from './Layout';
 export { EmptyNotice, FailureNotice, Spinner } from './Notices';
+export { PagedSection } from './PagedSection';
 export { ProgressBar } from './ProgressBar';
 export { StatusBadge } from './StatusBadge';
 export { SwitchRow } from './SwitchRow';

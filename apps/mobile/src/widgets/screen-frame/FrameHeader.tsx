@@ -15,7 +15,7 @@ export interface FrameHeaderProps {
   right?: ReactNode;
 }
 
-function goBack(fallback: Href): void {
+export function goBack(fallback: Href): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }

@@ -1,5 +1,5 @@
 import { space, stroke, widths } from '@port-tally/tokens';
-import { type PropsWithChildren, type ReactNode, use } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DensityContext, styleHook } from '@/shared/theme';
@@ -11,12 +11,14 @@ interface ScreenFrameProps extends FrameHeaderProps, ButtonPairProps, PropsWithC
   banner?: ReactNode;
   /** False for a body that scrolls itself, such as a long list. It then has side padding only. */
   scroll?: boolean;
+  /** The body returns to its top whenever this changes. */
+  scrollKey?: string;
   /** Anything else for the pinned bar. It stands above the actions. */
   footer?: ReactNode;
 }
 
 export function ScreenFrame(props: ScreenFrameProps): ReactNode {
-  const { banner, scroll = true, footer, action, secondAction, children, ...header } = props;
+  const { banner, scroll = true, scrollKey, footer, action, secondAction, children, ...header } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
@@ -30,6 +32,10 @@ export function ScreenFrame(props: ScreenFrameProps): ReactNode {
     paddingHorizontal: gutter,
     gap: atDesk ? space[16] : space[12],
   };
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
 
   return (
     // Android draws edge to edge, so there too the keyboard covers the window instead of resizing it.
@@ -46,6 +52,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactNode {
       <View role="main" style={[styles.fill, !hasBar && { paddingBottom: insets.bottom }]}>
         {scroll ? (
           <ScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.scrolled, { paddingVertical: gutter }]}
           >

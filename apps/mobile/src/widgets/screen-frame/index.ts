@@ -1,1 +1,2 @@
+export { goBack } from './FrameHeader';
 export { ScreenFrame } from './ScreenFrame';

@@ -19,8 +19,6 @@ export const common = {
   },
   age: { now: 'just now', past: '{{duration}} ago' },
   server: {
-    unreachable: 'The server cannot be reached. Check the network, then retry.',
-    unavailable: 'The server is briefly unavailable. Retry in a moment.',
     live: 'Live',
     stale: 'Stale',
     staleSince: 'These figures are stale: last updated {{time}}',

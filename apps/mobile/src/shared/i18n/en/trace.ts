@@ -31,6 +31,7 @@ export const trace = {
     ticket_recorded: 'Weighed',
     ticket_witnessed: 'Ticket witnessed',
     ticket_voided: 'Ticket voided',
+    ticket_reinstated: 'Ticket reinstated',
     incident_recorded: 'Incident logged',
     incident_released: 'Hold released',
     incident_closed: 'Incident closed',

@@ -1,0 +1,3 @@
+export { lookOfMark } from './event-look';
+export { EventStep } from './EventStep';
+export { foldPhotos } from './fold-photos';

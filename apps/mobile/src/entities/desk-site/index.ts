@@ -1,0 +1,2 @@
+export { DeskSitesProvider, useDeskSites } from './DeskSites';
+export { SiteFilter } from './SiteFilter';

@@ -1,0 +1,11 @@
+export {
+  serverKey,
+  type ServerList,
+  usePolling,
+  useServerChange,
+  useServerList,
+  useServerRead,
+} from './queries';
+export { ChangeFailure, LiveBadge, Unread } from './ReadNotices';
+export { ServerTable } from './ServerTable';
+export { StaleBanner } from './StaleBanner';

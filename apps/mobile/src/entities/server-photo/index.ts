@@ -1,0 +1,2 @@
+export { PhotoViewer } from './PhotoViewer';
+export { ServerPhotos } from './ServerPhotos';

@@ -1,0 +1,1 @@
+export { MovementTrace } from './ui/MovementTrace';

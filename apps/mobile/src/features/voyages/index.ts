@@ -1,0 +1,4 @@
+export { useVoyage } from './api/voyage-calls';
+export { Archive } from './ui/Archive';
+export { VoyageCargo } from './ui/VoyageCargo';
+export { VoyageList } from './ui/VoyageList';

@@ -1,0 +1,52 @@
+import type { Page, StoredVoyage, Voyage } from '@port-tally/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeskSites } from '@/entities/desk-site';
+import { type ServerList, ServerTable } from '@/entities/server-data';
+import { showVoyage, VoyageBars } from '@/entities/stored-voyage';
+import { joinFacts } from '@/shared/lib/format';
+import { Button, Column, EmptyNotice, type TableColumn, Text } from '@/shared/ui';
+import { VoyageStatus } from './VoyageStatus';
+
+interface VoyageTableProps {
+  list: ServerList<Page<StoredVoyage>>;
+  status: Voyage['status'];
+  emptyHint: string;
+  above: ReactNode;
+}
+
+export function VoyageTable({ list, status, emptyHint, above }: VoyageTableProps): ReactNode {
+  const { t } = useTranslation('voyage');
+  const { nameOf } = useDeskSites();
+  const columns: TableColumn<StoredVoyage>[] = [
+    {
+      title: t('list.vessel'),
+      width: 200,
+      cell: ({ vesselName, voyageNo, direction, siteId }) => (
+        <Column gap={0}>
+          <Text step="strong">{vesselName}</Text>
+          <Text step="caption" ink="second">
+            {joinFacts(voyageNo, t(`direction.${direction}`), nameOf(siteId))}
+          </Text>
+        </Column>
+      ),
+    },
+    { title: t('list.status'), width: 150, cell: (voyage) => <VoyageStatus voyage={voyage} /> },
+    { title: t('list.progress'), width: 240, cell: (voyage) => <VoyageBars compact voyage={voyage} /> },
+    {
+      title: t('list.view'),
+      width: 80,
+      kind: 'actions',
+      cell: ({ id }) => <Button kind="outlined" label={t('list.view')} onPress={() => showVoyage(id)} />,
+    },
+  ];
+  return (
+    <ServerTable
+      title={t(`list.heading.${status}`)}
+      list={list}
+      columns={columns}
+      above={above}
+      empty={<EmptyNotice icon="boat-outline" title={t(`list.none.${status}`)} hint={emptyHint} />}
+    />
+  );
+}
