@@ -117,6 +117,7 @@ export const recordSchema: SchemaStep[] = [
   table<ShiftRow>('shifts', {
     columns: { ...recordColumns, started_at: 'integer', ended_at: 'integer?' },
     key: ['org_id', 'id'],
+    wide: true,
     indexes: [
       { on: ['org_id', 'voyage_id', 'changed_seq'] },
       { on: ['org_id', 'site_id', 'changed_seq'] },
@@ -138,6 +139,7 @@ export const recordSchema: SchemaStep[] = [
       as_sent: 'flag',
     },
     key: ['org_id', 'id'],
+    wide: true,
     indexes: [
       { on: ['org_id', 'voyage_id', 'changed_seq'] },
       whereSet('manifest_line_id'),
@@ -148,6 +150,7 @@ export const recordSchema: SchemaStep[] = [
   table<CorrectionRow>('corrections', {
     columns: { ...captureColumns, scan_id: 'text', action: 'text', quantity: 'integer?' },
     key: ['org_id', 'id'],
+    wide: true,
     indexes: [{ on: ['org_id', 'voyage_id', 'changed_seq'] }, { on: ['org_id', 'scan_id'] }],
   }),
   table<WeighingRow>('weighings', {
@@ -161,6 +164,7 @@ export const recordSchema: SchemaStep[] = [
       status: 'text',
     },
     key: ['org_id', 'id'],
+    wide: true,
     indexes: [
       { on: ['org_id', 'voyage_id', 'changed_seq'] },
       { on: ['org_id', 'site_id', 'changed_seq'] },
@@ -187,6 +191,7 @@ export const recordSchema: SchemaStep[] = [
       photo_ids: 'text',
     },
     key: ['org_id', 'id'],
+    wide: true,
     indexes: [
       { on: ['org_id', 'voyage_id', 'changed_seq'] },
       { on: ['org_id', 'site_id', 'status', 'changed_seq'] },
@@ -212,6 +217,7 @@ export const recordSchema: SchemaStep[] = [
       photo_ids: 'text',
     },
     key: ['org_id', 'id'],
+    wide: true,
     indexes: [
       { on: ['org_id', 'voyage_id', 'changed_seq'] },
       { on: ['org_id', 'site_id', 'changed_seq'] },

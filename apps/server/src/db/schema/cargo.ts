@@ -107,6 +107,7 @@ export const cargoSchema: SchemaStep[] = [
       sealed: 'bytes',
     },
     key: ['org_id', 'id'],
+    wide: true,
     indexes: [{ on: ['org_id', 'site_id', 'changed_seq'] }, { on: ['org_id', 'licence_digest'] }],
   }),
   table<PhotoRow>('photos', {
@@ -125,6 +126,7 @@ export const cargoSchema: SchemaStep[] = [
       changed_seq: 'integer',
     },
     key: ['org_id', 'id'],
+    wide: true,
     indexes: [{ on: ['org_id', 'site_id', 'changed_seq'] }, { on: ['org_id', 'parent_id', 'changed_seq'] }],
   }),
   table<WriteReceiptRow>('write_receipts', {
@@ -149,6 +151,7 @@ export const cargoSchema: SchemaStep[] = [
       sealed: 'bytes',
     },
     key: ['org_id', 'id'],
+    wide: true,
     indexes: [{ on: ['org_id', 'record_id'] }, { on: ['org_id', 'declined', 'seq'] }],
   }),
   table<ExceptionRow>('exceptions', {
@@ -168,6 +171,7 @@ export const cargoSchema: SchemaStep[] = [
       sealed: 'bytes?',
     },
     key: ['org_id', 'id'],
+    wide: true,
     indexes: [{ on: ['org_id', 'site_id', 'resolved_at', 'raised_seq'] }, { on: ['org_id', 'entity_id'] }],
   }),
   table<LaunchRow>('launches', {

@@ -76,7 +76,9 @@ function earlierVerdict({ book, author, write }: Entry, arrival: Arrival): Verdi
   if (known) {
     const isSameSite =
       'siteId' in record ? record.siteId === known.siteId : everHadSite(author, known.siteId);
-    if (!isSameSite) throw new Refusal('forbidden');
+    // Calling someone else's record a duplicate would drop this one in silence.
+    const isOwn = !('userId' in known) || known.userId === author.userId;
+    if (!isSameSite || !isOwn) throw new Refusal('forbidden');
     return DUPLICATE;
   }
 

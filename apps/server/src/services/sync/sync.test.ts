@@ -200,6 +200,8 @@ describe('whose work a write may touch', () => {
     const theirs = stranger.write('scan', away);
     await stranger.send(stranger.write('shift', { ...stranger.shift.record, ...away }), theirs);
     const colleague = await quay.onShift('supervisor');
+    const taken = colleague.write('ticket');
+    await colleague.send(taken);
 
     const answers = await clerk.send(
       clerk.write('shift', { ...away, startedAt: minutesAgo(1) }),
@@ -209,8 +211,9 @@ describe('whose work a write may touch', () => {
       clerk.write('correction', { scanId: theirs.record.id }),
       clerk.write('photo', { parentId: theirs.record.id }),
       clerk.write('scan', { shiftId: colleague.shift.record.id }),
+      clerk.write('ticket', { id: taken.record.id }),
     );
-    expect(answers).toEqual(Array(7).fill('refused:forbidden'));
+    expect(answers).toEqual(Array(8).fill('refused:forbidden'));
     expect(await quay.list('scans')).toMatchObject([{ siteId: siteB, photoIds: [] }]);
   });
 
