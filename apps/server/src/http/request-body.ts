@@ -5,6 +5,7 @@ import { Failure } from '../failure';
 import { errorCode } from '../installation/setup-error';
 
 const JSON_TYPE = /^application\/json\s*(;|$)/i;
+const GZIP_MAGIC = Buffer.from([0x1f, 0x8b]);
 const QUOTE = 0x22;
 const COMMA = 0x2c;
 const BACKSLASH = 0x5c;
@@ -13,19 +14,23 @@ const CLOSE_LIST = 0x5d;
 const OPEN_OBJECT = 0x7b;
 const CLOSE_OBJECT = 0x7d;
 
+const isJson = (headers: IncomingHttpHeaders): boolean => JSON_TYPE.test(headers['content-type'] ?? '');
+
 export function bodyTooLarge(maxBytes: number): Failure {
   return new Failure('too_large', `The body is over this route's limit of ${maxBytes} bytes, zipped or not.`);
 }
 
 export function unzipBody(sent: Buffer, headers: IncomingHttpHeaders, maxBytes: number): Buffer {
-  const encoding = headers['content-encoding']?.toLowerCase() ?? 'identity';
+  // React Native on Android drops Content-Encoding from a binary body. JSON never begins as gzip does.
+  const isUnlabelledGzip = isJson(headers) && sent.subarray(0, GZIP_MAGIC.length).equals(GZIP_MAGIC);
+  const encoding = headers['content-encoding']?.toLowerCase() ?? (isUnlabelledGzip ? 'gzip' : 'identity');
   if (encoding === 'identity') return sent;
   if (encoding !== 'gzip') throw new Failure('unsupported_type', 'Send the body plain or gzipped.');
   try {
     return gunzipSync(sent, { maxOutputLength: maxBytes });
   } catch (error) {
     if (errorCode(error) === 'ERR_BUFFER_TOO_LARGE') throw bodyTooLarge(maxBytes);
-    throw new Failure('invalid_request', 'The body is marked as gzip, but is damaged or cut short.');
+    throw new Failure('invalid_request', 'The gzipped body is damaged or cut short.');
   }
 }
 
@@ -55,7 +60,7 @@ function requireModestShape(json: Buffer): void {
 }
 
 export function parseJsonBody(bytes: Buffer, headers: IncomingHttpHeaders): unknown {
-  if (!JSON_TYPE.test(headers['content-type'] ?? '')) {
+  if (!isJson(headers)) {
     throw new Failure('unsupported_type', 'Send the body as application/json.');
   }
   requireModestShape(bytes);

@@ -49,6 +49,10 @@ afterAll(async () => {
 });
 
 describe('request bodies', () => {
+  it('may be gzipped without saying so, as Android sends them', async () => {
+    expect((await client.post('/echo', gzipSync('{"a":1}'), JSON_TYPE)).body).toEqual({ a: 1 });
+  });
+
   it('may be gzipped, as may the reply', async () => {
     const sent = { note: '[{"\\'.repeat(1_000) };
     const reply = await client.post('/echo', gzipSync(JSON.stringify(sent)), {
