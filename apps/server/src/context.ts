@@ -2,7 +2,7 @@ import type { Connection, Scope } from './db/connection';
 import type { PhotoStore } from './installation/photo-store';
 import type { Keyring } from './keys/keyring';
 
-export interface ServerClock {
+interface ServerClock {
   /** Milliseconds since 1970. */
   now(): number;
 }

@@ -12,7 +12,7 @@ export class RowBatch {
   constructor(readonly rows: readonly unknown[][]) {}
 }
 
-export interface OnConflict<T extends keyof Tables> {
+interface OnConflict<T extends keyof Tables> {
   /** The columns of the primary key or of a unique index. */
   key: readonly Column<T>[];
   /** Columns to overwrite in the row already there; leave out to keep that row as it is. */

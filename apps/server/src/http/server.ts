@@ -25,7 +25,7 @@ interface ListenOptions extends Pick<ApiOptions, 'routes' | 'beforeCall'> {
   log: { write(line: string): void };
 }
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** The local authority's certificate as PEM; null when the site brings its own. */
   authority: string | null;

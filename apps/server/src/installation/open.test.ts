@@ -95,6 +95,20 @@ it('leaves no name, password hash or private key readable on disk', async () => 
   ).toBeUndefined();
 });
 
+it.runIf(process.env.TEST_DATABASE_URL)(
+  'gives nodes that start together on an empty database the same keys',
+  async () => {
+    const empty = await makeScratch();
+    const nodes = await Promise.all([1, 2, 3].map(() => openInstallation(readSettings({}, empty.env))));
+    const identities = nodes.map(({ installation, keyring }) =>
+      keyring.installation.lookup('test', installation.id),
+    );
+    await Promise.all(nodes.map(({ db }) => db.destroy()));
+    await empty.remove();
+    expect(new Set(identities).size).toBe(1);
+  },
+);
+
 it('refuses to serve data in another region than its own', async () => {
   await expect(firstSiteName({ ...settings, region: 'us' })).rejects.toThrow('must stay in region "eu"');
 });

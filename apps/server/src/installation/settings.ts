@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { SetupError } from './setup-error';
 
 export const DEFAULT_REGION = 'eu';
-export const DEFAULT_REQUESTS_PER_MINUTE = 30_000;
+const DEFAULT_REQUESTS_PER_MINUTE = 30_000;
 
 const list = z.string().transform((text) => text.split(',').map((item) => item.trim()));
 const origin = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin);

@@ -13,7 +13,7 @@ const KEY_LINE = /^[0-9a-f]{64}$/i;
 
 const asText = (keys: Buffer[]): string => keys.map((key) => `${key.toString('hex')}\n`).join('');
 
-export async function readMasterKeys(keyFile: string): Promise<[Buffer, ...Buffer[]]> {
+async function readMasterKeys(keyFile: string): Promise<[Buffer, ...Buffer[]]> {
   if (!existsSync(keyFile)) {
     throw new SetupError(
       `The master key ${keyFile} is missing, and this data cannot be opened without it. ` +

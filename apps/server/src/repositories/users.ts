@@ -56,10 +56,6 @@ async function readUsers(scope: Scope, narrow: (query: UserQuery) => UserQuery):
   return [...users.values()];
 }
 
-export function findUsers(scope: Scope, ids: Iterable<string>): Promise<User[]> {
-  return readUsers(scope, (query) => query.where(isOneOf(scope, 'id', ids)));
-}
-
 export async function findUser(scope: Scope, id: string): Promise<User | undefined> {
   return (await readUsers(scope, (query) => query.where('id', '=', id)))[0];
 }

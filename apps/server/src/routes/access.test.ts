@@ -6,13 +6,14 @@ import { inspectRows } from '../test-support/every-route/stored-rows';
 import { minutesAgo, openVoyage, sendWrites, testVin } from '../test-support/quay';
 import { ROUTE_TABLE } from './route-table';
 
-let server, stored;
+let server, stored, onlyRead;
 
 beforeAll(async () => {
   // A clock that stands still, so that noting a device's last contact never counts as a change.
   const now = Date.now();
   server = await startTestServer({ clock: { now: () => now } });
   stored = await inspectRows(server.context);
+  onlyRead = await openScene();
 });
 afterAll(() => server.stop());
 
@@ -50,6 +51,11 @@ async function outsidersOf(site) {
   return outsiders;
 }
 
+async function openScene() {
+  const site = await openBusySite(server);
+  return { site, outsiders: await outsidersOf(site) };
+}
+
 /** The request with some fields, at any depth, replaced or (given undefined) left out. */
 function withFields(value, fields) {
   if (Array.isArray(value)) return value.map((item) => withFields(item, fields));
@@ -74,14 +80,13 @@ it('has a case for every route, and a route for every case', () => {
 
 describe.each(ROUTE_TABLE.map((route) => [routeName(route), route]))('%s', (name, route) => {
   const [allowed = []] = ROUTE_CASES[name] ?? [];
-  let site;
+  let site, outsiders;
   beforeAll(async () => {
-    site = await openBusySite(server);
+    ({ site, outsiders } = route.method === 'GET' ? onlyRead : await openScene());
   });
 
   if (!allowed.includes('signedOut')) {
     it('shows and changes nothing of a site for callers from elsewhere', async () => {
-      const outsiders = await outsidersOf(site);
       const ids = Object.values(site.ids);
       const secrets = [...ids, SITE_TEXT, testVin(0)];
       const siteRows = async () =>
@@ -130,10 +135,10 @@ describe.each(ROUTE_TABLE.map((route) => [routeName(route), route]))('%s', (name
 });
 
 it("lets nobody from elsewhere, and no upload credential, pull a site's voyage", async () => {
-  const site = await openBusySite(server);
+  const { site, outsiders } = onlyRead;
   const pull = (client) => client.post('/sync', { writes: [], pull: { voyageId: site.ids.voyage } });
   expect((await pull(site.clerk)).bytes.includes(SITE_TEXT)).toBe(true);
-  for (const { client, readsEverySite } of [{ client: site.as.upload }, ...(await outsidersOf(site))]) {
+  for (const { client, readsEverySite } of [{ client: site.as.upload }, ...outsiders]) {
     if (!readsEverySite) expect((await pull(client)).body.pulled).toBeUndefined();
   }
 });

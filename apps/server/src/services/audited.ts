@@ -5,7 +5,7 @@ import { BROKEN_LINK, chainEnd, linkOf } from '../keys/audit-chain';
 import { appendEvents, takeCounter } from '../repositories/audit';
 import type { Actor } from './access';
 
-export interface AuditEntry {
+interface AuditEntry {
   /** `<entity>.<what happened>`, such as `scan.created`. */
   action: string;
   entityType: string;

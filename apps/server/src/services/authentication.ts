@@ -1,10 +1,8 @@
-import { scopeOf, type ServerContext } from '../context';
-import { found } from '../failure';
+import type { ServerContext } from '../context';
 import { tokenHash } from '../keys/secrets';
 import { findLiveApiKey } from '../repositories/api-keys';
 import { listSiteLinks, type SiteLink } from '../repositories/sites';
 import { findToken, type TokenHolder } from '../repositories/tokens';
-import { findUser } from '../repositories/users';
 import type { Caller, UserCaller } from './access';
 
 /** No user's token holds a dot, and a secret scanner can look for this. */
@@ -52,13 +50,4 @@ export async function identifyCaller(context: ServerContext, bearer: string): Pr
   return !token || token.kind === 'refresh'
     ? null
     : userCaller(context, token.holder, token.kind === 'upload');
-}
-
-/** For work done inside the server on a user's behalf, such as seeding the demo. */
-export async function actAs(
-  context: ServerContext,
-  who: Pick<TokenHolder, 'orgId' | 'userId' | 'deviceId'>,
-): Promise<UserCaller> {
-  const { role, isAdmin, disabled } = found(await findUser(await scopeOf(context, who), who.userId));
-  return userCaller(context, { ...who, role, isAdmin, disabled, deviceRevoked: false }, false);
 }

@@ -15,7 +15,7 @@ import { audited, withAuditTrail, type AuditedScope } from './audited';
 
 type NewSite = Pick<Site, 'name' | 'timezone'>;
 
-export interface NewOrganisation {
+interface NewOrganisation {
   code: string;
   name: string;
   /** The server's own when left out. */

@@ -11,7 +11,7 @@ import type { KeyedCertificate } from './local-authority';
 const FILE_CHECK_MS = 2_000;
 const REISSUE_MS = 86_400_000;
 
-export interface CertificateSource {
+interface CertificateSource {
   /** The PEM that devices must trust; null when the site brings its own certificate. */
   authority: string | null;
   renewEveryMs: number;

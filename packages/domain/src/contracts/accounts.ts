@@ -98,7 +98,7 @@ export type DeviceStanding = z.infer<typeof deviceStandingSchema>;
 export const pinSchema = z.string().regex(/^\d{6}$/);
 
 /** The one record, with its values, that a witness id is good for. */
-export const witnessSubjectSchema = z.discriminatedUnion('kind', [
+const witnessSubjectSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('ticket'),
     id: idSchema,

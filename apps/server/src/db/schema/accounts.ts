@@ -21,7 +21,7 @@ export interface OrganisationRow {
   sealed: Buffer;
 }
 
-export interface SiteRow {
+interface SiteRow {
   org_id: string;
   id: string;
   /** Sites are listed in the order they were added. */

@@ -33,7 +33,7 @@ export interface TokenRow {
   expires_at: number;
 }
 
-export interface ApiKeyRow {
+interface ApiKeyRow {
   org_id: string;
   id: string;
   hash: string;
@@ -45,7 +45,7 @@ export interface ApiKeyRow {
   sealed: Buffer;
 }
 
-export interface WitnessRow {
+interface WitnessRow {
   org_id: string;
   id: string;
   user_id: string;
