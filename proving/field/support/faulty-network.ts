@@ -1,6 +1,8 @@
 import { gunzipSync } from 'node:zlib';
 import { AxiosError, type AxiosAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
+const GZIP_START = '1f8b';
+
 export interface SeenRequest {
   url: URL;
   token: string;
@@ -13,7 +15,7 @@ export interface SeenRequest {
 type Answer = Pick<AxiosResponse<unknown>, 'status' | 'data'>;
 
 /** What a fault may do with a request. */
-export interface Moves {
+interface Moves {
   /** Hands it to the real server. */
   deliver: () => Promise<Answer>;
   /** Breaks the connection. */
@@ -68,7 +70,7 @@ export class FaultyNetwork {
     const request = {
       url: new URL(config.url ?? ''),
       token: String(config.headers.get('Authorization') || ''),
-      body: config.headers.get('Content-Encoding') === 'gzip' ? gunzipSync(sent) : sent,
+      body: sent.toString('hex', 0, 2) === GZIP_START ? gunzipSync(sent) : sent,
       wireBytes: sent.length,
       at: this.timers.monotonic(),
     };

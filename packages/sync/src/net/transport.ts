@@ -12,7 +12,6 @@ const BASE_DEADLINE = 15 * SECOND;
 const SLOWEST_BYTES_PER_MS = 8;
 
 export interface Call extends ServerCall {
-  gzipped?: boolean;
   /** A large reply that the deadline should allow for. */
   expectedBytes?: number;
 }
@@ -125,7 +124,6 @@ function describe({ address, token }: Destination, call: Call): AxiosRequestConf
       'User-Agent': false,
       Authorization: token ? `Bearer ${token}` : false,
       'Content-Type': upload?.contentType ?? (text ? 'application/json' : false),
-      'Content-Encoding': call.gzipped ? 'gzip' : false,
     },
   };
 }

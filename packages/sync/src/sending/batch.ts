@@ -36,7 +36,7 @@ export class BatchSize {
 export interface Batch {
   entries: PendingEntry[];
   /** Call once, at the moment of sending, since the rest of the request holds the device's clocks. */
-  finish(rest: Omit<SyncRequest, 'writes'>): Pick<Call, 'json' | 'upload' | 'gzipped'>;
+  finish(rest: Omit<SyncRequest, 'writes'>): Pick<Call, 'json' | 'upload'>;
 }
 
 /** Reads and compresses a slice at a time, so that scanning is never held up by a large batch. */
@@ -59,7 +59,8 @@ export async function prepareBatch(store: DeviceStore, wanted: PendingEntry[]): 
     entries,
     finish(rest) {
       gzip.push(strToU8(`],${JSON.stringify(rest).slice(1)}`), true);
-      return { upload: { bytes: concatBytes(...chunks), contentType: 'application/json' }, gzipped: true };
+      // Android drops Content-Encoding from a binary body, so the server knows gzip by its first bytes.
+      return { upload: { bytes: concatBytes(...chunks), contentType: 'application/json' } };
     },
   };
 }

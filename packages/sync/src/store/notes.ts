@@ -2,7 +2,7 @@ import type { IncidentDraft } from '../api/quay';
 import type { SqlStatement } from '../ports';
 import type { Sql } from './database';
 
-export interface PullMark {
+interface PullMark {
   cursor?: string;
   /** When the device last had every change. */
   asOf?: string;

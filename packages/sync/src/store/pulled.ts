@@ -18,7 +18,7 @@ export function* slicesOf<Item>(items: Item[]): Generator<Item[]> {
 }
 
 /** The server's copies, with this device's unacknowledged changes laid back over them. */
-export function underLocalChanges<Each extends AnyRecord>(store: DeviceStore, records: Each[]): Each[] {
+function underLocalChanges<Each extends AnyRecord>(store: DeviceStore, records: Each[]): Each[] {
   const byId = new Map(records.map((record) => [record.id, record]));
   for (const { state, patches = [] } of store.outbox.patching) {
     for (const patch of state === 'queued' ? patches : []) {

@@ -23,7 +23,7 @@ export type Write = {
   [Kind in WriteKind]: { kind: Kind; record: Omit<WriteInput<Kind>, TimeField> };
 }[WriteKind];
 
-export interface Capture {
+interface Capture {
   writes: Write[];
   /** The queue item, when it is not the first write's record. */
   partOf?: string;
