@@ -32,6 +32,10 @@ function eraOf(seq: number): number {
   return Math.floor(seq / EVENTS_PER_ERA);
 }
 
+function codeKey(era: number, hash: string): string {
+  return `${era}:${hash}`;
+}
+
 function toPlan({ sealer }: Scope, row: ManifestLineRow): LinePlan {
   const text = sealer.open<LineText>('manifest_lines', row.id, row.sealed);
   return {
@@ -98,12 +102,14 @@ export function withTally(plan: LinePlan, counts: ReadonlyMap<string, number>): 
 /** Lines on any voyage that may carry this code or end like it, latest import first. The caller compares the text. */
 export async function findLinesLike(scope: Scope, code: string): Promise<ManifestLine[]> {
   const eras = Array.from({ length: eraOf(await latestSeq(scope)) + 1 }, (_, era) => era);
+  const keys = [codeHash(scope, code), endingHash(scope, code)].flatMap((hash) =>
+    eras.map((era) => codeKey(era, hash)),
+  );
   const filed = await scope.db
     .selectFrom('manifest_codes')
     .select('line_id')
     .where('org_id', '=', scope.orgId)
-    .where(isOneOf(scope, 'era', eras))
-    .where('code_hash', 'in', [codeHash(scope, code), endingHash(scope, code)])
+    .where(isOneOf(scope, 'code_key', keys))
     .orderBy('line_id', 'desc')
     .limit(LIMITS.pageSize)
     .execute();
@@ -143,8 +149,7 @@ function toCodeRows(scope: Scope, { plan, changedSeq }: PlacedLine): ManifestCod
   ];
   return hashes.map((hash) => ({
     org_id: scope.orgId,
-    era: eraOf(changedSeq),
-    code_hash: hash,
+    code_key: codeKey(eraOf(changedSeq), hash),
     line_id: id,
   }));
 }
@@ -180,7 +185,7 @@ export async function saveLines(
     scope,
     'manifest_codes',
     edited.flatMap((line) => toCodeRows(scope, line)),
-    { key: ['org_id', 'era', 'code_hash', 'line_id'] },
+    { key: ['org_id', 'code_key', 'line_id'] },
   );
   const places = moved.map(({ plan, position }) => ({ org_id: scope.orgId, id: plan.id, position }));
   await updateRows(scope, 'manifest_lines', ['org_id', 'id'], places);

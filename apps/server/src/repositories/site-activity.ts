@@ -29,7 +29,7 @@ export async function listOpenShifts(scope: Scope, siteIds: string[]): Promise<O
     .execute();
 }
 
-export interface HandheldReport {
+interface HandheldReport {
   deviceId: string;
   userId: string;
   contactAt: number;

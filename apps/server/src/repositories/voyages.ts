@@ -9,7 +9,7 @@ type VoyageText = Pick<StoredVoyage, 'voyageNo' | 'vesselName'>;
 type VoyageCall = VoyageText & Pick<StoredVoyage, 'siteId' | 'direction'>;
 
 /** What a manager decides about a voyage; the rest follows from its manifest and its tally. */
-export type VoyageDecisions = VoyageCall & Pick<StoredVoyage, 'id' | 'status' | 'typedTotals' | 'closedAt'>;
+type VoyageDecisions = VoyageCall & Pick<StoredVoyage, 'id' | 'status' | 'typedTotals' | 'closedAt'>;
 
 function toVoyage({ sealer }: Scope, row: VoyageRow): StoredVoyage {
   return {

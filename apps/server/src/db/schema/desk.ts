@@ -48,9 +48,8 @@ export interface ManifestLineRow {
 /** Finds a line on any voyage by one of its codes. */
 export interface ManifestCodeRow {
   org_id: string;
-  /** Hashes scatter, so each stretch of history has its own: an import then rewrites only recent pages. */
-  era: number;
-  code_hash: string;
+  /** An era, then the code's hash. Hashes alone scatter, and an import would rewrite pages from all history. */
+  code_key: string;
   line_id: string;
 }
 
@@ -136,8 +135,8 @@ export const deskSchema: SchemaStep[] = [
     indexes: [{ on: ['org_id', 'voyage_id', 'position'] }],
   }),
   table<ManifestCodeRow>('manifest_codes', {
-    columns: { org_id: 'text', era: 'integer', code_hash: 'text', line_id: 'text' },
-    key: ['org_id', 'era', 'code_hash', 'line_id'],
+    columns: { org_id: 'text', code_key: 'text', line_id: 'text' },
+    key: ['org_id', 'code_key', 'line_id'],
   }),
   table<TruckRow>('trucks', {
     columns: {

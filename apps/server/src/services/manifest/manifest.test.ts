@@ -144,10 +144,10 @@ describe('importing', () => {
     const file = join(dataDir, '..', 'load-list.csv');
     await writeFile(file, carList(1, 2));
 
-    const main = fileURLToPath(new URL('../../main.ts', import.meta.url));
+    const main = fileURLToPath(new URL('../../../../../scripts/tally.js', import.meta.url));
     const { stdout } = await promisify(execFile)(
       process.execPath,
-      ['--import', 'tsx', main, 'import-manifest', '--data', dataDir, desk.org.code, voyage.voyageNo, file],
+      [main, 'import-manifest', '--data', dataDir, desk.org.code, voyage.voyageNo, file],
       { env: { ...process.env, PORT_TALLY_KEY_FILE: keyFile, DATABASE_URL: databaseUrl } },
     );
     expect(stdout).toContain('Imported: 1 added, 0 changed, 0 removed, 1 unchanged.');

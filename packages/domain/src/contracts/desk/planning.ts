@@ -67,7 +67,7 @@ const lineFields = z.object({
   /** Units or pieces; tonnes for bulk. */
   expectedQty: z.number().positive().max(LIMITS.quantity).default(1),
 });
-export type LineFields = z.infer<typeof lineFields>;
+type LineFields = z.infer<typeof lineFields>;
 
 function checkLine({ cargoType, vin, chassisNo, expectedQty }: LineFields, problems: z.RefinementCtx): void {
   const refuse = (field: keyof LineFields, message: string): void =>
