@@ -2,6 +2,7 @@ export * from './codes';
 export * from './contracts/accounts';
 export * from './contracts/administration';
 export * from './contracts/desk';
+export * from './contracts/erasure';
 export * from './contracts/failures';
 export * from './contracts/fields';
 export * from './contracts/held-work';
