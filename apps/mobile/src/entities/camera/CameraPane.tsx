@@ -2,6 +2,7 @@ import { radius, space, stroke } from '@port-tally/tokens';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { handheld } from '@/shared/api';
 import { useCameraAccess, useCameraAwake } from '@/shared/device/camera';
 import { OnCharcoal, useTheme } from '@/shared/theme';
 import { Button, type ButtonProps, Column, Icon, IconButton, type IconName, Text } from '@/shared/ui';
@@ -60,7 +61,7 @@ interface CameraPaneProps {
 
 function Preview({ children }: CameraPaneProps): ReactNode {
   const { t } = useTranslation(['photos', 'common']);
-  const { awake, wake } = useCameraAwake();
+  const { awake, wake } = useCameraAwake(handheld.power);
   const [torch, setTorch] = useState(false);
   const [failed, setFailed] = useState(false);
 

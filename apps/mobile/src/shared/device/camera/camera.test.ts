@@ -5,16 +5,8 @@ import { decodedText, labelGate } from './label-gate';
 import { shrink } from './photo';
 import { useCameraAwake } from './use-camera-awake';
 
-const app = vi.hoisted(() => ({ focused: true, currentState: 'active', listeners: new Set() }));
+const app = vi.hoisted(() => ({ focused: true }));
 vi.mock('expo-router', () => ({ useIsFocused: () => app.focused }));
-vi.mock('react-native', () => ({
-  AppState: Object.assign(app, {
-    addEventListener(_, listener) {
-      app.listeners.add(listener);
-      return { remove: () => app.listeners.delete(listener) };
-    },
-  }),
-}));
 
 describe('a label in view', () => {
   function scansOf(sightings) {
@@ -43,9 +35,11 @@ describe('a label in view', () => {
 });
 
 describe('the camera', () => {
+  const policy = { cameraAllowed: true, cameraIdleMs: 30_000 };
+  const power = { get: () => ({ policy }), subscribe: vi.fn(() => () => {}) };
   const rendered = vi.fn(() => null);
   const camera = () => rendered.mock.lastCall[0];
-  const Screen = () => rendered(useCameraAwake());
+  const Screen = () => rendered(useCameraAwake(power));
   const pass = (ms) => act(() => void vi.advanceTimersByTime(ms));
   let screen;
 
@@ -54,9 +48,9 @@ describe('the camera', () => {
     act(() => screen.update(createElement(Screen)));
   }
 
-  function foreground(shown) {
-    app.currentState = shown ? 'active' : 'background';
-    act(() => app.listeners.forEach((listener) => listener(app.currentState)));
+  function allow(allowed) {
+    policy.cameraAllowed = allowed;
+    act(() => power.subscribe.mock.lastCall[0]());
   }
 
   beforeEach(() => {
@@ -84,7 +78,7 @@ describe('the camera', () => {
 
   it.each([
     ['behind another screen', focus],
-    ['in the background', foreground],
+    ["on the power policy's word", allow],
   ])('stops %s with no timer running, and returns', (_, show) => {
     show(false);
     expect([camera().awake, vi.getTimerCount()]).toEqual([false, 0]);

@@ -1,16 +1,14 @@
+import type { Live, PowerStatus } from '@port-tally/sync';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
-import { inForeground, watchForeground } from '../foreground';
-
-const IDLE_MS = 30_000;
 
 /**
- * Whether a camera may be mounted: not after 30 s idle, behind another screen or in the background.
+ * Whether a camera may be mounted: on the screen in front, for as long as the power policy allows.
  * Call `wake` on every use. Coming back to the screen counts as one.
  */
-export function useCameraAwake(): { awake: boolean; wake(): void } {
+export function useCameraAwake(power: Live<PowerStatus>): { awake: boolean; wake(): void } {
   const focused = useIsFocused();
-  const visible = useSyncExternalStore(watchForeground, inForeground) && focused;
+  const visible = useSyncExternalStore(power.subscribe, () => power.get().policy.cameraAllowed) && focused;
   const [idle, setIdle] = useState(false);
   const restartCount = useRef<(() => void) | null>(null);
 
@@ -19,7 +17,7 @@ export function useCameraAwake(): { awake: boolean; wake(): void } {
     let timer: ReturnType<typeof setTimeout> | undefined;
     restartCount.current = () => {
       clearTimeout(timer);
-      timer = setTimeout(() => setIdle(true), IDLE_MS);
+      timer = setTimeout(() => setIdle(true), power.get().policy.cameraIdleMs);
     };
     restartCount.current();
     return () => {
@@ -27,7 +25,7 @@ export function useCameraAwake(): { awake: boolean; wake(): void } {
       restartCount.current = null;
       setIdle(false);
     };
-  }, [visible]);
+  }, [visible, power]);
 
   const wake = useCallback(() => {
     setIdle(false);

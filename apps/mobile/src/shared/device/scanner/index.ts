@@ -1,7 +1,7 @@
 import { hardware } from '../hardware';
 
 export type { ScannedCode } from './scanned-code';
-export { pullTrigger } from './scanners';
+export { allowScanner, pullTrigger } from './scanners';
 export { useScanner, useStrayScans } from './use-scanner';
 
 export const scannerSource = hardware.scannerType;

@@ -1,5 +1,4 @@
 import type { Unsubscribe } from '@port-tally/sync';
-import { inForeground, watchForeground } from '../foreground';
 import { scannerMaker } from '../hardware';
 import { ruggedHandheld } from '../rugged-handheld';
 import { builtInScanner, type Broadcasts } from './built-in-scanner';
@@ -30,15 +29,30 @@ const builtIn =
     scans.deliver({ text, source: 'hardware' }),
   );
 
+let wanted = false;
+let allowed = true;
+
+function settleClaim(): void {
+  if (wanted && allowed) builtIn?.claim();
+  else builtIn?.release();
+}
+
 function startScanners(): Unsubscribe {
-  const follow = (foreground: boolean): void => (foreground ? builtIn?.claim() : builtIn?.release());
-  follow(inForeground());
-  const stops = [
-    watchForeground(follow),
-    watchWedge(wedgePayloads((text) => scans.deliver({ text, source: 'wedge' }))),
-    () => builtIn?.release(),
-  ];
-  return () => stops.forEach((stop) => stop());
+  const stopWedge = watchWedge(wedgePayloads((text) => scans.deliver({ text, source: 'wedge' })));
+  wanted = true;
+  settleClaim();
+  return () => {
+    stopWedge();
+    wanted = false;
+    settleClaim();
+  };
+}
+
+/** The power policy's say. It has the built-in scanner released on pause and claimed on resume. */
+export function allowScanner(allow: boolean): void {
+  if (allow === allowed) return;
+  allowed = allow;
+  settleClaim();
 }
 
 export const scans = scanRouter(startScanners);
