@@ -1,7 +1,19 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 import { TEST_PASSWORD } from '@port-tally/server/test-support';
 import type { Senses } from './senses';
 import type { Terminal } from './terminal';
+
+/** Types as a keyboard-wedge scanner does. The keys share one time, so a busy machine cannot make them look human. */
+export async function typeAsWedge(keys: CDPSession, text: string): Promise<void> {
+  const timestamp = Date.now() / 1000;
+  const strokes = [...text].flatMap((character) => {
+    const key = /[\n\r]/.test(character) ? { key: 'Enter', text: '\r' } : { key: character, text: character };
+    return (['keyDown', 'keyUp'] as const).map((type) =>
+      keys.send('Input.dispatchKeyEvent', { type, timestamp, ...key }),
+    );
+  });
+  await Promise.all(strokes);
+}
 
 /** Someone using the app on one device. */
 export class Clerk {
@@ -65,6 +77,14 @@ export class Clerk {
     await this.page.getByRole('heading', { name: 'Site & Shift' }).waitFor();
   }
 
+  /** From Tally Home, leaving the shift open. */
+  async signOut(): Promise<void> {
+    await this.press('Settings');
+    await this.press('Sign out');
+    await this.dialog.getByRole('button', { name: 'Sign out' }).click();
+    await this.field('Organisation code').waitFor();
+  }
+
   /** From Site & Shift to Tally Home. The vessel need be named only when several are open. */
   async startShift(vesselName?: string): Promise<void> {
     if (vesselName) await this.choose(new RegExp(vesselName));
@@ -72,20 +92,19 @@ export class Clerk {
     await this.button('Scan').waitFor();
   }
 
-  /** Types as a keyboard-wedge scanner does, all at once, and gives the sound that answered. */
+  async setPosition(deck: string, lane: string): Promise<void> {
+    await this.press(/^Position/);
+    await this.field('Deck').fill(deck);
+    await this.field('Lane').fill(lane);
+    await this.press('Save');
+    await this.dialog.waitFor({ state: 'hidden' });
+  }
+
+  /** Gives the sound that answered. */
   async pullTrigger(payload: string): Promise<string | undefined> {
     const heard = this.beeps.length;
     const keys = await this.page.context().newCDPSession(this.page);
-    const timestamp = Date.now() / 1000;
-    const strokes = [...payload, '\n'].flatMap((character) => {
-      const key = /[\n\r]/.test(character)
-        ? { key: 'Enter', text: '\r' }
-        : { key: character, text: character };
-      return (['keyDown', 'keyUp'] as const).map((type) =>
-        keys.send('Input.dispatchKeyEvent', { type, timestamp, ...key }),
-      );
-    });
-    await Promise.all(strokes);
+    await typeAsWedge(keys, `${payload}\n`);
     await keys.detach();
     await expect
       .poll(() => this.beeps.length, { intervals: [20], message: 'a sound' })

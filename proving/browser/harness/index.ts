@@ -15,6 +15,8 @@ export { auditLayout, enlargeText } from './layout-audit';
 export { expect };
 
 interface Fixtures {
+  /** An option: also serves the demo's barcode sheet and stand-in indicator. */
+  demoRoutes: boolean;
   terminal: Terminal;
   /** Puts someone at a page, and fails the test if that browser misbehaves. */
   seat: (page: Page) => Promise<Clerk>;
@@ -40,8 +42,9 @@ export const test = base.extend<Fixtures, { cameraView: CameraView }>({
     await use(cameraView);
     cameraView.showNothing();
   },
-  async terminal({}, use) {
-    const terminal = await startTerminal();
+  demoRoutes: [false, { option: true }],
+  async terminal({ demoRoutes }, use) {
+    const terminal = await startTerminal(demoRoutes);
     await use(terminal);
     await terminal.server.stop();
   },

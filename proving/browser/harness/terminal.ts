@@ -1,4 +1,5 @@
 import type { Changes, ManifestLine, StoredVoyage, SyncReply } from '@port-tally/domain';
+import { demoRoutes } from '@port-tally/server/demo/routes';
 import { standInSwitches, SWITCHES_PATH } from '@port-tally/server/routes/stand-in-switches';
 import {
   seedOrganisation,
@@ -22,10 +23,11 @@ export interface Terminal {
   force(status: 503 | 403 | null): Promise<unknown>;
 }
 
-export async function startTerminal(): Promise<Terminal> {
+export async function startTerminal(withDemoRoutes = false): Promise<Terminal> {
   const { route, beforeCall } = standInSwitches(null);
   const env = { PORT_TALLY_WEB_DIR: process.env.PORT_TALLY_WEB_DIR ?? '' };
-  const server = await startTestServer({ env, extraRoutes: [route], beforeCall });
+  const extraRoutes = withDemoRoutes ? [route, ...demoRoutes] : [route];
+  const server = await startTestServer({ env, extraRoutes, beforeCall });
   const organisation = await seedOrganisation(server.context);
   const manager = await server.signIn(organisation, 'admin');
   let supervisor: SignedInClient | undefined;

@@ -148,5 +148,5 @@ const styles = StyleSheet.create({
     borderWidth: stroke.card,
   },
   message: { padding: space[16] },
-  torch: { position: 'absolute', top: space[8], right: space[8] },
+  torch: { position: 'absolute', bottom: space[8], right: space[8] },
 });

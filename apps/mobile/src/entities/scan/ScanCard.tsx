@@ -1,9 +1,9 @@
 import type { ScanView } from '@port-tally/sync';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatCount, formatTime, joinFacts } from '@/shared/lib/format';
+import { formatTime, joinFacts } from '@/shared/lib/format';
 import { Card, Row, StatusBadge, Text } from '@/shared/ui';
-import { isCountedCargo } from './cargo-words';
+import { scanCaption } from './cargo-words';
 import { ScanCode, STANDING_LOOKS, standingOf, SyncBadge } from './ScanParts';
 
 interface ScanCardProps {
@@ -15,12 +15,7 @@ interface ScanCardProps {
 export const ScanCard = memo(function ScanCard({ scan, timeZone, onPress }: ScanCardProps): ReactNode {
   const { t } = useTranslation('tally');
   const standing = standingOf(scan);
-  const facts = joinFacts(
-    isCountedCargo(scan) && t('quantity', { amount: formatCount(scan.quantity) }),
-    scan.holdPosition,
-    scan.driverName,
-    scan.photoIds.length > 0 && t('photos', { count: scan.photoIds.length }),
-  );
+  const facts = joinFacts(scanCaption(scan), scan.driverName);
   return (
     <Card gap={4} onPress={onPress && (() => onPress(scan.id))}>
       <Row gap={8} align="flex-start">

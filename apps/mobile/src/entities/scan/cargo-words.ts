@@ -24,6 +24,15 @@ export function lineCaption(line: LinePlan, code: string | null): string {
   return joinFacts(code && line.description, line.port, isCountedLine(line) && billOfLading);
 }
 
+/** What the clerk has added to a scan. */
+export function scanCaption(scan: ScanView): string {
+  return joinFacts(
+    isCountedCargo(scan) && i18n.t('tally:quantity', { amount: formatCount(scan.quantity) }),
+    scan.holdPosition,
+    scan.photoIds.length > 0 && i18n.t('tally:photos', { count: scan.photoIds.length }),
+  );
+}
+
 /** False for a line that names one car, which is tallied once and has no quantity. */
 export function isCountedLine(line: LinePlan): boolean {
   return !(line.cargoType === 'vehicle' && (line.vin ?? line.chassisNo));

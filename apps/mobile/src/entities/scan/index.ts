@@ -1,4 +1,4 @@
-export { amountText, isCountedCargo, isCountedLine, scanLabel } from './cargo-words';
+export { amountText, isCountedCargo, isCountedLine, scanCaption, scanLabel } from './cargo-words';
 export { EntryDialog } from './EntryDialog';
 export { LineCard, LineSummary } from './LineCard';
 export { LineMatches, LineSearchField } from './LineSearch';

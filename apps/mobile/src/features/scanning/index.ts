@@ -1,10 +1,11 @@
 export type { Question, Step } from './model/scan-loop';
 export { scanLoop, showDetail, useTrigger } from './model/tallying';
+export { useRepeatLift } from './model/use-repeat-lift';
 export { useScanStation } from './model/use-scan-station';
 export { CargoQuestion } from './ui/CargoQuestion';
 export { CorrectionButtons, CorrectionHistory } from './ui/Corrections';
+export { PositionBar } from './ui/PositionBar';
 export { PositionButton } from './ui/PositionButton';
-export { RepeatLiftButton } from './ui/RepeatLiftButton';
 export { CheckDigitWarning, ScanFacts, ScanVerdict } from './ui/ScanVerdict';
 export { TriggerPane } from './ui/TriggerPane';
 export { TypedEntry } from './ui/TypedEntry';

@@ -25,15 +25,13 @@ export function SettingsPage(): ReactNode {
           </Column>
         </Row>
       </SummaryCard>
-      <Card>
-        <ChoiceChips
-          label={t('theme.title')}
-          hint={t('theme.hint')}
-          options={THEME_CHOICES.map((value) => ({ value, label: t(`theme.${value}`) }))}
-          value={choice}
-          onChange={(value) => choose(value).catch(toastFailure)}
-        />
-      </Card>
+      <ChoiceChips
+        label={t('theme.title')}
+        hint={t('theme.hint')}
+        options={THEME_CHOICES.map((value) => ({ value, label: t(`theme.${value}`) }))}
+        value={choice}
+        onChange={(value) => choose(value).catch(toastFailure)}
+      />
       <Card title={t('device')}>
         <FactRows
           rows={[

@@ -10,9 +10,9 @@ import {
   CorrectionButtons,
   CorrectionHistory,
   PositionButton,
-  RepeatLiftButton,
   ScanFacts,
   ScanVerdict,
+  useRepeatLift,
   useTrigger,
 } from '@/features/scanning';
 import { handheld, useLiveOnScreen } from '@/shared/api';
@@ -23,6 +23,7 @@ import { goBack } from '@/widgets/screen-frame';
 function KnownScan({ scan }: { scan: ScanDetail }): ReactNode {
   const { t } = useTranslation(['scanning', 'common']);
   const taking = usePhotoTaking(scan);
+  const repeatLift = useRepeatLift(scan.id);
   const logIncident = (): void =>
     router.navigate({ pathname: '/quay/incident', params: { scanId: scan.id } });
   return (
@@ -36,7 +37,7 @@ function KnownScan({ scan }: { scan: ScanDetail }): ReactNode {
       action={{ label: t('common:save'), onPress: () => goBack('/quay') }}
     >
       <ScanVerdict scan={scan} />
-      <RepeatLiftButton scanId={scan.id} />
+      {repeatLift && <Button icon="repeat" {...repeatLift} />}
       <DriverChips scan={scan} />
       {!scan.checkDigitOk && <CheckDigitWarning />}
       <ScanPhotos scan={scan} taking={taking} />

@@ -5,13 +5,7 @@ import { LabelReader } from '@/entities/camera';
 import { openScanDetail, QuantityField, ScanCard } from '@/entities/scan';
 import { useProgressCaption, useShift } from '@/entities/shift';
 import { DriverChips } from '@/features/drivers';
-import {
-  PositionButton,
-  RepeatLiftButton,
-  TriggerPane,
-  TypedEntry,
-  useScanStation,
-} from '@/features/scanning';
+import { PositionBar, TriggerPane, TypedEntry, useRepeatLift, useScanStation } from '@/features/scanning';
 import { handheld, useLiveOnScreen } from '@/shared/api';
 import { IconButton, SwitchRow } from '@/shared/ui';
 import { QuayFrame } from '@/widgets/quay-frame';
@@ -35,6 +29,7 @@ export function ScanPage(): ReactNode {
   const { t } = useTranslation(['scanning', 'tally']);
   const hasPieces = useShift().voyage.expectedPieces > 0;
   const { typed, quantity, cameraWanted, keepOpen, onScan, onStored } = useScanStation();
+  const repeatLift = useRepeatLift();
   // Matches need all the room that the keyboard leaves.
   const aiming = typed.value === '';
   return (
@@ -49,14 +44,7 @@ export function ScanPage(): ReactNode {
           onPress={() => router.navigate('/quay/remaining')}
         />
       }
-      footer={
-        aiming && (
-          <>
-            <PositionButton />
-            <RepeatLiftButton />
-          </>
-        )
-      }
+      footer={aiming && <PositionBar action={repeatLift} />}
     >
       <TypedEntry {...typed} onStored={onStored} />
       {aiming && (

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { openScanDetail, ScanCard } from '@/entities/scan';
 import { useShift, voyageCaption } from '@/entities/shift';
-import { PositionButton, useTrigger } from '@/features/scanning';
+import { PositionBar, useTrigger } from '@/features/scanning';
 import { handheld, toastFailure, useLiveOnScreen } from '@/shared/api';
 import { scannerSource } from '@/shared/device/scanner';
 import { useTheme, useThemeChoice } from '@/shared/theme';
-import { Button, EmptyNotice, IconButton, Row } from '@/shared/ui';
+import { Card, EmptyNotice, IconButton } from '@/shared/ui';
 import { CardList, QuayFrame } from '@/widgets/quay-frame';
 import { StatusStrip, TallyBoard } from '@/widgets/tally-board';
 
@@ -41,14 +40,9 @@ export function TallyHomePage(): ReactNode {
       banner={<StatusStrip />}
       scroll={false}
       footer={
-        <Row wrap>
-          <View style={styles.position}>
-            <PositionButton />
-          </View>
-          <View style={styles.scan}>
-            <Button icon="scan" label={t('scan')} onPress={() => router.navigate('/quay/scan')} />
-          </View>
-        </Row>
+        <PositionBar
+          action={{ label: t('scan'), icon: 'scan', onPress: () => router.navigate('/quay/scan') }}
+        />
       }
     >
       <CardList
@@ -56,11 +50,11 @@ export function TallyHomePage(): ReactNode {
         items={scans}
         card={(scan) => <ScanCard scan={scan} timeZone={site.timezone} onPress={openScanDetail} />}
         empty={
-          <EmptyNotice icon="barcode-outline" title={t('noScans')} hint={t(`firstScan.${scannerSource}`)} />
+          <Card>
+            <EmptyNotice icon="barcode-outline" title={t('noScans')} hint={t(`firstScan.${scannerSource}`)} />
+          </Card>
         }
       />
     </QuayFrame>
   );
 }
-
-const styles = StyleSheet.create({ position: { flexGrow: 1, maxWidth: '100%' }, scan: { flexGrow: 3 } });

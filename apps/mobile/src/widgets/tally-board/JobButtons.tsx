@@ -1,8 +1,8 @@
-import { radius, space, stroke, targets } from '@port-tally/tokens';
+import { radius, space, stroke, targets, widths } from '@port-tally/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSignedIn } from '@/entities/session';
 import { useTheme } from '@/shared/theme';
 import { Icon, Row, Text, Touchable } from '@/shared/ui';
@@ -18,6 +18,8 @@ export function JobButtons(): ReactNode {
   const { t } = useTranslation('tally');
   const swatch = useTheme().colours.control.outlined;
   const supervising = useSignedIn().user.role === 'supervisor';
+  // Four fit across a small handheld only if each is as wide as its own word.
+  const crowded = useWindowDimensions().width < widths.smallHandheld && supervising;
   return (
     <Row wrap align="stretch">
       {JOBS.filter(({ name }) => supervising || name !== 'review').map(({ name, icon }) => (
@@ -26,7 +28,7 @@ export function JobButtons(): ReactNode {
           swatch={swatch}
           aria-label={t(`job.${name}`)}
           onPress={() => router.navigate(`/quay/${name}`)}
-          style={styles.job}
+          style={[styles.job, crowded && styles.narrow]}
         >
           <Icon name={icon} />
           <Text step="label">{t(`job.${name}`)}</Text>
@@ -39,12 +41,13 @@ export function JobButtons(): ReactNode {
 const styles = StyleSheet.create({
   job: {
     flexGrow: 1,
-    minWidth: 84,
+    minWidth: 72,
     minHeight: targets.quay.main,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space[4],
+    paddingVertical: space[4],
     borderRadius: radius.control,
     borderWidth: stroke.control,
   },
+  narrow: { minWidth: targets.quay.control },
 });

@@ -1,9 +1,10 @@
 import type { Driver } from '@port-tally/domain';
 import type { ScanView } from '@port-tally/sync';
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { handheld, toastFailure, useLiveOnScreen } from '@/shared/api';
-import { Chip, Column, Row, SectionTitle } from '@/shared/ui';
+import { Chip, Column, type IconName, Row, SectionTitle } from '@/shared/ui';
 import { DriverDialog } from './DriverDialog';
 
 /** A gang is about this many. The voyage's other drivers are one more tap away. */
@@ -26,31 +27,35 @@ export function DriverChips({ scan, mayAdd = true }: { scan: ScanView; mayAdd?: 
     setAdding(false);
   }
 
+  const chips: (ComponentProps<typeof Chip> & { id: string })[] = shown.map(({ id, name }) => ({
+    id,
+    role: 'radio',
+    label: name,
+    chosen: id === scan.driverId,
+    onPress: () => assign(id),
+  }));
+  const offer = (icon: IconName, label: string, onPress: () => void): unknown =>
+    chips.push({ id: icon, icon, label, onPress });
+  if (shown.length < drivers.length)
+    offer('people', t('showAll', { count: drivers.length }), () => setShowAll(true));
+  if (mayAdd) offer('add', t('ask.add.title'), () => setAdding(true));
+  if (scan.driverId) offer('close', t('nobody'), () => assign(null));
+
   return (
     <Column gap={8} role="group" aria-label={t('assign')}>
       <SectionTitle title={t('assign')} />
       <Row wrap>
-        {shown.map(({ id, name }) => (
-          <Chip
-            key={id}
-            role="radio"
-            icon="person-outline"
-            label={name}
-            chosen={id === scan.driverId}
-            onPress={() => assign(id)}
-          />
+        {chips.map(({ id, ...chip }) => (
+          <View key={id} style={styles.cell}>
+            <Chip {...chip} />
+          </View>
         ))}
-        {shown.length < drivers.length && (
-          <Chip
-            icon="people"
-            label={t('showAll', { count: drivers.length })}
-            onPress={() => setShowAll(true)}
-          />
-        )}
-        {mayAdd && <Chip icon="add" label={t('ask.add.title')} onPress={() => setAdding(true)} />}
-        {scan.driverId !== null && <Chip icon="close" label={t('nobody')} onPress={() => assign(null)} />}
+        {chips.length % 2 === 1 && <View style={styles.cell} />}
       </Row>
       {adding && <DriverDialog occasion="add" onDriver={assignNew} onCancel={() => setAdding(false)} />}
     </Column>
   );
 }
+
+// Two even columns, so that no chip moves from under a thumb when another is chosen.
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: '40%' } });

@@ -1,10 +1,8 @@
-import type { ScanView } from '@port-tally/sync';
-import { isCountedCargo, openScanDetail, scanLabel } from '@/entities/scan';
+import { openScanDetail } from '@/entities/scan';
 import { handheld } from '@/shared/api';
 import { signal } from '@/shared/device/feedback';
 import { type ScannedCode, useScanner } from '@/shared/device/scanner';
 import { i18n } from '@/shared/i18n';
-import { formatCount } from '@/shared/lib/format';
 import { toast } from '@/shared/notifier';
 import { createScanLoop, type Sequel, type Step } from './scan-loop';
 
@@ -13,12 +11,6 @@ export const scanLoop = createScanLoop(signal);
 export type OnStored = Sequel['onStored'];
 
 export const showDetail: OnStored = (scan) => openScanDetail(scan.id);
-
-/** For a screen that stays as it is, where nothing else would show that the tap counted. */
-export function toastStored(scan: ScanView): void {
-  const words = { cargo: scanLabel(scan), quantity: formatCount(scan.quantity) };
-  toast(i18n.t(isCountedCargo(scan) ? 'scanning:talliedLift' : 'scanning:tallied', words));
-}
 
 export function tally(step: Step, onStored: OnStored): Promise<void> {
   return scanLoop.take(step, { onStored, onDriver: ({ name }) => toast(i18n.t('drivers:added', { name })) });
@@ -32,6 +24,6 @@ export function tallyCode({ text, source }: ScannedCode, onStored: OnStored, qua
 }
 
 /** Makes the trigger tally while the calling screen is in front. */
-export function useTrigger(): void {
-  useScanner((code) => tallyCode(code, showDetail));
+export function useTrigger(enabled?: boolean): void {
+  useScanner((code) => tallyCode(code, showDetail), enabled);
 }

@@ -1,9 +1,9 @@
 import type { ScanDetail } from '@port-tally/sync';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isCountedCargo, ScanCode, STANDING_LOOKS, standingOf, SyncBadge } from '@/entities/scan';
+import { scanCaption, ScanCode, STANDING_LOOKS, standingOf, SyncBadge } from '@/entities/scan';
 import { useShift } from '@/entities/shift';
-import { formatClock, formatCount, joinFacts } from '@/shared/lib/format';
+import { formatClock, joinFacts } from '@/shared/lib/format';
 import { Banner, Card, FactRows, Icon, Row, Text } from '@/shared/ui';
 
 /** What a glance must tell: did it count, and which cargo was it. */
@@ -11,10 +11,7 @@ export function ScanVerdict({ scan }: { scan: ScanDetail }): ReactNode {
   const { t } = useTranslation(['scanning', 'tally']);
   const standing = standingOf(scan);
   const { tone, icon } = STANDING_LOOKS[standing];
-  const stowed = joinFacts(
-    isCountedCargo(scan) && t('tally:quantity', { amount: formatCount(scan.quantity) }),
-    scan.holdPosition,
-  );
+  const caption = scanCaption(scan);
   return (
     <>
       <Card tone={tone} gap={4} label={t('detail.result')}>
@@ -28,7 +25,7 @@ export function ScanVerdict({ scan }: { scan: ScanDetail }): ReactNode {
           <SyncBadge state={scan.syncState} />
         </Row>
         <ScanCode scan={scan} />
-        {Boolean(stowed) && <Text step="heading">{stowed}</Text>}
+        {Boolean(caption) && <Text step="heading">{caption}</Text>}
       </Card>
       {scan.line?.withdrawn && <Banner tone="warning" text={t('detail.withdrawn')} />}
       {scan.incidents.map(({ id, category, status, note }) => (

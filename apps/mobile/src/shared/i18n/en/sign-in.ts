@@ -1,5 +1,7 @@
 export const signIn = {
   subtitle: 'Sign in to start work',
+  motto: 'Every car, lift and tonne',
+  promise: 'Counted once, with or without a network.',
   action: 'Sign in',
   organisationCode: 'Organisation code',
   organisationCodeMissing: 'Enter your organisation code.',
