@@ -7,4 +7,5 @@ export type * from './api/scanning';
 export type * from './api/session';
 export { createHandheld } from './handheld';
 export type * from './ports';
+export { createIdSource } from './runtime/ids';
 export { sourceOf } from './work/weighbridge';

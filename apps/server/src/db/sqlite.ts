@@ -16,6 +16,7 @@ import type { Connection, Tables } from './connection';
 
 const CACHED_STATEMENTS = 500;
 const PAGE_CACHE_KB = 48_000;
+const CHECKPOINT_PAGES = 10_000;
 const BUSY_TIMEOUT_MS = 10_000;
 
 /** Takes the write lock at once: a reader that later writes would fail against a command run beside the server. */
@@ -79,6 +80,8 @@ export function openEncryptedSqlite(path: string, key: Buffer): Connection {
   file.pragma('journal_mode=WAL');
   // Anything less can acknowledge a scan that a power cut then takes back.
   file.pragma('synchronous=FULL');
+  // At the default, every large batch would also wait for its pages to be copied out of the log.
+  file.pragma(`wal_autocheckpoint=${CHECKPOINT_PAGES}`);
   // Temporary files are not encrypted, so sorting must never spill to one.
   file.pragma('temp_store=MEMORY');
   file.pragma(`cache_size=-${PAGE_CACHE_KB}`);

@@ -7,7 +7,7 @@ import {
   type Voyage,
 } from '@port-tally/domain';
 import type { TestClient, TestReply } from './client';
-import { seedOrganisation, TEST_PIN, type TestOrganisation, type TestUsername } from './organisation';
+import { seedOrganisation, type TestOrganisation, type TestUsername } from './organisation';
 import type { SignedInClient, TestServer } from './test-server';
 
 // Plays handhelds over the bare wire, with none of the device's own code.

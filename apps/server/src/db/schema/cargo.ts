@@ -34,6 +34,7 @@ export interface PhotoRow {
 interface WriteReceiptRow {
   org_id: string;
   write_id: string;
+  user_id: string;
 }
 
 export interface HeldWriteRow {
@@ -130,7 +131,7 @@ export const cargoSchema: SchemaStep[] = [
     indexes: [{ on: ['org_id', 'site_id', 'changed_seq'] }, { on: ['org_id', 'parent_id', 'changed_seq'] }],
   }),
   table<WriteReceiptRow>('write_receipts', {
-    columns: { org_id: 'text', write_id: 'text' },
+    columns: { org_id: 'text', write_id: 'text', user_id: 'text' },
     key: ['org_id', 'write_id'],
   }),
   table<HeldWriteRow>('held_writes', {

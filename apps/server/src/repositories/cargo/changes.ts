@@ -50,3 +50,34 @@ export async function readChanges<Name extends SyncedTable, Item>(
   const rows = (await query.orderBy('changed_seq').limit(window.limit).execute()) as Tables[Name][];
   return rows.map((row) => ({ item: table.fromRow(scope, row), seq: row.changed_seq }));
 }
+
+const WIDEST_REACH = {
+  drivers: 'site_id',
+  shifts: 'site_id',
+  scans: 'voyage_id',
+  corrections: 'voyage_id',
+  weighings: 'site_id',
+  tickets: 'site_id',
+  incidents: 'site_id',
+};
+
+const PROBES = sql.raw(
+  Object.entries(WIDEST_REACH)
+    .map(
+      ([table, column]) => `exists (select 1 from ${table} where org_id = asked.org_id
+        and ${column} = asked.${column} and changed_seq > asked.seq) as ${table}`,
+    )
+    .join(', '),
+);
+
+/** The tables with nothing new for a voyage. Most pulls find news in one at most, so one query asks them all. */
+export async function findQuietTables(
+  { db, orgId }: Scope,
+  voyage: { id: string; siteId: string },
+  sinceSeq: number,
+): Promise<Set<string>> {
+  const { rows } = await sql<Record<string, number | boolean>>`select ${PROBES} from (
+    select cast(${orgId} as text) as org_id, cast(${voyage.siteId} as text) as site_id,
+      cast(${voyage.id} as text) as voyage_id, cast(${sinceSeq} as bigint) as seq) as asked`.execute(db);
+  return new Set(Object.keys(WIDEST_REACH).filter((table) => !rows[0]?.[table]));
+}

@@ -4,7 +4,7 @@ import {
   tallyDifference,
   type Incident,
   type Scan,
-  type TallyRecords,
+  type Tally,
 } from '@port-tally/domain';
 import { findOpenHolds } from '../../repositories/cargo/incidents';
 import { codeHash } from '../../repositories/code-hashes';
@@ -13,10 +13,15 @@ import type { TallyBook } from './tally-book';
 
 const HOLD_FLAGS = ['recorded-despite-hold', 'loaded-before-hold-arrived'];
 
-function voyageIdsOf(records: readonly { voyageId: string | null }[]): Set<string> {
-  const ids = new Set<string>();
-  for (const { voyageId } of records) if (voyageId !== null) ids.add(voyageId);
-  return ids;
+function byVoyage<Item extends { voyageId: string | null }>(items: readonly Item[]): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    if (item.voyageId === null) continue;
+    const group = groups.get(item.voyageId);
+    if (group) group.push(item);
+    else groups.set(item.voyageId, [item]);
+  }
+  return groups;
 }
 
 /** Reads every other record that bears on the count of a car or lift that the batch touched. */
@@ -52,19 +57,25 @@ async function loadRelatedRecords(book: TallyBook): Promise<void> {
   await book.incidents.load('scan_id', storedScanIds);
 }
 
+function tallyByVoyage(book: TallyBook, moment: 'before' | 'now'): (voyageId: string) => Tally {
+  const scans = byVoyage(book.scans[moment]());
+  const corrections = byVoyage(book.corrections[moment]());
+  const incidents = byVoyage(book.incidents[moment]());
+  const tickets = byVoyage(book.tickets[moment]());
+  return (voyageId) =>
+    countTally({
+      lines: book.manifest(voyageId).byId,
+      scans: scans.get(voyageId) ?? [],
+      corrections: corrections.get(voyageId) ?? [],
+      incidents: incidents.get(voyageId) ?? [],
+      tickets: tickets.get(voyageId) ?? [],
+    });
+}
+
 /** Records that were read but not touched count the same on both sides, and so cancel out. */
-async function storeTallyChange(book: TallyBook, voyageId: string): Promise<void> {
-  const onVoyage = <Item extends { voyageId: string | null }>(items: Item[]): Item[] =>
-    items.filter((item) => item.voyageId === voyageId);
-  const recordsAt = (moment: 'before' | 'now'): TallyRecords => ({
-    lines: book.manifest(voyageId).byId,
-    scans: onVoyage(book.scans[moment]()),
-    corrections: onVoyage(book.corrections[moment]()),
-    incidents: onVoyage(book.incidents[moment]()),
-    tickets: onVoyage(book.tickets[moment]()),
-  });
-  const change = tallyDifference(countTally(recordsAt('now')), countTally(recordsAt('before')));
-  await addToStoredTally(book.tx, voyageId, change);
+async function storeTallyChanges(book: TallyBook, voyageIds: ReadonlySet<string>): Promise<void> {
+  const [before, now] = [tallyByVoyage(book, 'before'), tallyByVoyage(book, 'now')];
+  for (const id of voyageIds) await addToStoredTally(book.tx, id, tallyDifference(now(id), before(id)));
 }
 
 function isOpenHold({ category, status }: Incident): boolean {
@@ -117,15 +128,16 @@ async function flagCargoUnderHold(book: TallyBook): Promise<void> {
 /** Brings the stored totals level with the book's changes, then saves them all. */
 export async function closeBook(book: TallyBook): Promise<void> {
   const { scans, corrections, incidents, tickets } = book;
-  const voyageIds = voyageIdsOf([
+  const changed = [
     ...scans.changed(),
     ...corrections.changed(),
     ...incidents.changed(),
     ...tickets.changed(),
-  ]);
+  ];
+  const voyageIds = new Set(byVoyage(changed).keys());
   await book.loadManifests(voyageIds);
   await loadRelatedRecords(book);
-  for (const voyageId of voyageIds) await storeTallyChange(book, voyageId);
+  await storeTallyChanges(book, voyageIds);
   await flagCargoUnderHold(book);
   await book.save();
 }

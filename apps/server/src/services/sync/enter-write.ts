@@ -65,22 +65,24 @@ function hold(entry: Entry, { siteId, voyageId }: Place, code: HeldCode): Verdic
   return { status: 'held', code };
 }
 
+/** Ids can be guessed, and calling a write a duplicate of someone else's would drop it in silence. */
+function duplicateIf(isTheSame: boolean): Verdict {
+  if (!isTheSame) throw new Refusal('forbidden');
+  return DUPLICATE;
+}
+
 /** The answer that this write, or the same record under another write id, has had before. */
 function earlierVerdict({ book, author, write }: Entry, arrival: Arrival): Verdict | undefined {
   const { writeId, kind, record } = write;
   const { set, creates } = KINDS[kind];
-  if (!creates && book.receipts.has(writeId)) return DUPLICATE;
+  if (!creates && book.receipts.has(writeId))
+    return duplicateIf(book.receipts.get(writeId) === author.userId);
 
   // A known shift may now bring its end, and a known photo may not be on its parent yet.
   const known = creates && kind !== 'shift' && kind !== 'photo' ? book[set].get(record.id) : undefined;
-  if (known) {
-    const isSameSite =
-      'siteId' in record ? record.siteId === known.siteId : everHadSite(author, known.siteId);
-    // Calling someone else's record a duplicate would drop this one in silence.
-    const isOwn = !('userId' in known) || known.userId === author.userId;
-    if (!isSameSite || !isOwn) throw new Refusal('forbidden');
-    return DUPLICATE;
-  }
+  if (known && 'userId' in known) return duplicateIf(known.userId === author.userId);
+  if (known && kind === 'driver')
+    return duplicateIf(known.erasedAt !== null || known.licenceIdHash === record.licenceIdHash);
 
   if (arrival === 'accepted') return undefined;
   const held = book.heldByWrite.get(writeId) ?? (creates ? book.heldByRecord.get(record.id) : undefined);
@@ -94,13 +96,13 @@ function plan(entry: Entry, arrival: Arrival): Plan | Verdict {
   if ('siteId' in write.record && !everHadSite(author, write.record.siteId)) throw new Refusal('forbidden');
   const earlier = earlierVerdict(entry, arrival);
   if (earlier) return earlier;
+  for (const { id } of photosOf(write)) {
+    if ((book.photos.get(id) ?? author).userId !== author.userId) throw new Refusal('forbidden');
+  }
   const planned = (KINDS[write.kind].plan as (entry: Entry) => Planned)(entry);
   if (planned === 'duplicate') return DUPLICATE;
 
   const { place, begunAt = -Infinity } = planned;
-  for (const { id } of photosOf(write)) {
-    if ((book.photos.get(id) ?? place).siteId !== place.siteId) throw new Refusal('forbidden');
-  }
   const stopped = stoppage(entry, place);
   const doubt =
     doubtAboutAuthor(author, place.siteId) ?? (stopped && begunAt > stopped.at ? stopped.code : undefined);
@@ -134,7 +136,7 @@ export async function enterWrite(entry: Entry, arrival: Arrival): Promise<Verdic
     if ('status' in planned) return planned;
     await planned.apply();
     expectPhotos(entry, planned.place);
-    if (!KINDS[entry.write.kind].creates) entry.book.receipts.add(entry.write.writeId);
+    if (!KINDS[entry.write.kind].creates) entry.book.receipts.set(entry.write.writeId, entry.author.userId);
     return ACCEPTED;
   } catch (error) {
     if (error instanceof Refusal) return { status: 'refused', code: error.code };

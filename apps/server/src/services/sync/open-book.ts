@@ -108,7 +108,7 @@ export async function openBook(
   ]);
   await book.loadManifests(mentions.of('manifests'));
 
-  for (const writeId of await findReceipts(tx, [...mentions.of('receipts')])) book.receipts.add(writeId);
+  book.receipts = await findReceipts(tx, mentions.of('receipts'));
   await loadHeldWork(book, writes, mentions);
   return book;
 }

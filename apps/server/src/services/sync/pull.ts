@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { ServerContext } from '../../context';
 import { readSnapshot, type Scope } from '../../db/connection';
 import { latestSeq } from '../../repositories/audit';
+import { findQuietTables } from '../../repositories/cargo/changes';
 import { trucksChangedSince } from '../../repositories/trucks';
 import { findVoyage, planOf, voyagePlansChangedSince } from '../../repositories/voyages';
 import type { UserCaller } from '../access';
@@ -45,9 +46,10 @@ async function appendRecords(lists: Lists, pull: Pull, from: Paging): Promise<Pa
     recentAfter: now - RECENT_SHIFT_MS,
     upToSeq,
   };
+  const quiet = await findQuietTables(pull.scope, voyage, sinceSeq);
   let room = RECORDS_PER_PAGE;
   for (const [part, [list, read]] of PULL_PARTS.entries()) {
-    if (part < from.part) continue;
+    if (part < from.part || quiet.has(list)) continue;
     const after = part === from.part ? from.after : -1;
     const changes = await read({
       ...pull,

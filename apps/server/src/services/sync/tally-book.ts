@@ -14,7 +14,7 @@ import { RecordSet } from '../../repositories/cargo/record-set';
 import { CORRECTIONS, scansMarking } from '../../repositories/cargo/scans';
 import { SHIFTS } from '../../repositories/cargo/shifts';
 import { TICKETS, WEIGHINGS } from '../../repositories/cargo/weights';
-import { saveReceipts } from '../../repositories/cargo/write-receipts';
+import { saveReceipts, type Receipts } from '../../repositories/cargo/write-receipts';
 import { manifestOf, type Manifest } from '../../repositories/manifest-cache';
 import { findVoyages } from '../../repositories/voyages';
 import type { AuditedScope } from '../audited';
@@ -38,7 +38,7 @@ export class TallyBook {
   lines: ReadonlyMap<string, LinePlan> = new Map();
   /** By `plateKey`. */
   trucks: ReadonlyMap<string, Truck> = new Map();
-  readonly receipts = new Set<string>();
+  receipts: Receipts = new Map();
   readonly heldByWrite = new Map<string, HeldWrite>();
   /** Held writes that would create a record, by that record's id. */
   readonly heldByRecord = new Map<string, HeldWrite>();
