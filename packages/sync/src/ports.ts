@@ -76,4 +76,6 @@ export interface HandheldPorts {
   hardware: { model: string; scannerType: 'hardware' | 'camera' };
   /** Carries requests; axios's own for the platform when left out. */
   network?: AxiosAdapter;
+  /** Makes a password slow to guess, giving hex; scrypt in JavaScript when left out. */
+  stretchPassword?: (password: string, salt: string, cost: number) => Promise<string>;
 }

@@ -53,7 +53,7 @@ export function prepareOfflineSignIn(
   password: string,
 ): void {
   if (account.user.role === 'manager') return;
-  const made = makeVerifier(password, runtime.ports.random.bytes(16));
+  const made = makeVerifier(runtime.ports, password);
   runtime.errands.run(made.then((verifier) => keyring.amend(account, () => ({ verifier }))));
 }
 
@@ -84,7 +84,8 @@ export async function checkOnDevice(
   if (hasLapsed(account, runtime.time.now())) throw new DeviceRefusal('offline-sign-in-expired', cause);
   // Counted before the check, so that killing the app does not win a free try.
   await keyring.amend(account, ({ wrongOfflineTries }) => ({ wrongOfflineTries: wrongOfflineTries + 1 }));
-  if (!(await verifies(account.verifier, credentials.password))) throw new DeviceRefusal('bad-credentials');
+  if (!(await verifies(runtime.ports, account.verifier, credentials.password)))
+    throw new DeviceRefusal('bad-credentials');
   if (!account.sites.some((site) => site.licenceActive)) throw new DeviceRefusal('licence-inactive');
   return { ...account, wrongOfflineTries: 0 };
 }

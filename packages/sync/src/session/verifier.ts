@@ -1,5 +1,6 @@
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import type { HandheldPorts } from '../ports';
 
 /** 8 MB of scrypt. Hermes has no JIT, and a clerk waits for this at an offline sign-in. */
 const COST = 2 ** 13;
@@ -11,16 +12,23 @@ export interface Verifier {
   hash: string;
 }
 
-async function derive(password: string, salt: string, cost: number): Promise<string> {
+async function scrypt(password: string, salt: string, cost: number): Promise<string> {
   // It yields every few milliseconds, so scanning goes on meanwhile.
   return bytesToHex(await scryptAsync(password, salt, { N: cost, r: 8, p: 1, dkLen: 32, asyncTick: 10 }));
 }
 
-export async function makeVerifier(password: string, saltBytes: Uint8Array): Promise<Verifier> {
-  const salt = bytesToHex(saltBytes);
-  return { salt, cost: COST, hash: await derive(password, salt, COST) };
+export async function makeVerifier(
+  { random, stretchPassword = scrypt }: HandheldPorts,
+  password: string,
+): Promise<Verifier> {
+  const salt = bytesToHex(random.bytes(16));
+  return { salt, cost: COST, hash: await stretchPassword(password, salt, COST) };
 }
 
-export async function verifies({ salt, cost, hash }: Verifier, password: string): Promise<boolean> {
-  return (await derive(password, salt, cost)) === hash;
+export async function verifies(
+  { stretchPassword = scrypt }: HandheldPorts,
+  { salt, cost, hash }: Verifier,
+  password: string,
+): Promise<boolean> {
+  return (await stretchPassword(password, salt, cost)) === hash;
 }
