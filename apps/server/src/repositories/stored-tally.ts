@@ -1,22 +1,26 @@
 import type { Tally } from '@port-tally/domain';
-import { isOneOf, updateRows } from '../db/bulk';
+import { isOneOf } from '../db/bulk';
 import type { Scope } from '../db/connection';
 import { addToVoyageTotals } from './voyages';
-
-// Both run inside the organisation's write transaction, so nothing moves between a read and its write.
 
 /** Adds the difference that some records made. Any figure in it may be negative. */
 export async function addToStoredTally(scope: Scope, voyageId: string, change: Tally): Promise<void> {
   await addToVoyageTotals(scope, voyageId, change.totals);
-  if (change.byLine.size === 0) return;
-  const rows = await scope.db
-    .selectFrom('manifest_lines')
-    .select(['org_id', 'id', 'tallied'])
-    .where('org_id', '=', scope.orgId)
-    .where(isOneOf(scope, 'id', change.byLine.keys()))
-    .execute();
-  for (const row of rows) row.tallied += change.byLine.get(row.id) ?? 0;
-  await updateRows(scope, 'manifest_lines', ['org_id', 'id'], rows);
+  // Nearly every line gains one car, so a batch of thousands is usually one statement.
+  const linesByAmount = new Map<number, string[]>();
+  for (const [id, amount] of change.byLine) {
+    const ids = linesByAmount.get(amount) ?? [];
+    ids.push(id);
+    linesByAmount.set(amount, ids);
+  }
+  for (const [amount, ids] of linesByAmount) {
+    await scope.db
+      .updateTable('manifest_lines')
+      .set((column) => ({ tallied: column('tallied', '+', amount) }))
+      .where('org_id', '=', scope.orgId)
+      .where(isOneOf(scope, 'id', ids))
+      .execute();
+  }
 }
 
 /** Stores a recount of the whole voyage. */
