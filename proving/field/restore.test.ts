@@ -1,31 +1,30 @@
-import { cpSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
-import { makeScratch, startTestServer } from '@port-tally/server/test-support';
+import { startTestServer } from '@port-tally/server/test-support';
+import { backUpTo, bareMachine } from '@port-tally/server/test-support/backups';
 import { vinNumbered } from '@port-tally/server/test-support/desk';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { jpeg } from './support/device';
 import { cars, MINUTE, SECOND, Terminal } from './support/terminal';
 
+/** An embedded server, whose restore is onto a bare machine at the same address: PostgreSQL, where there is one. */
 async function terminalWithBackups() {
-  const scratch = await makeScratch('');
-  onTestFinished(() => scratch.remove());
+  const [scratch, vault, replacement] = [await bareMachine(''), await bareMachine(''), await bareMachine()];
   const terminal = await Terminal.open(cars(120), { scratch });
-  const [data, copy] = [scratch.env.PORT_TALLY_DATA_DIR, join(scratch.folder, 'copy')];
-
-  async function whileStopped(work) {
-    await terminal.server.stop();
-    work();
-    terminal.server = await startTestServer({ scratch, port: terminal.server.port, clock: terminal.clock });
-  }
-  async function restore() {
-    await whileStopped(() => {
-      rmSync(data, { recursive: true });
-      cpSync(copy, data, { recursive: true });
-    });
-    await terminal.server.context.db.updateTable('installation').set({ epoch: 'restored' }).execute();
-    await whileStopped(() => undefined);
-  }
-  return { terminal, backUp: () => whileStopped(() => cpSync(data, copy, { recursive: true })), restore };
+  let backup;
+  return {
+    terminal,
+    async backUp() {
+      backup = await backUpTo(vault, terminal.server);
+    },
+    async restore() {
+      await terminal.server.stop();
+      await backup.restoreOnto(replacement);
+      terminal.server = await startTestServer({
+        scratch: replacement,
+        port: terminal.server.port,
+        clock: terminal.clock,
+      });
+    },
+  };
 }
 
 test('after a restore from backup, handhelds send again what the server lost, and nothing doubles', async () => {

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { version } from '../package.json';
+import { backupCommands } from './commands/backup';
 import { checkManifestCommand } from './commands/check-manifest';
 import { importManifestCommand } from './commands/import-manifest';
 import { provisioningCommands } from './commands/provisioning';
@@ -21,6 +22,7 @@ const commands = [
   importManifestCommand,
   readCodeCommand,
   readFramesCommand,
+  ...backupCommands,
   ...safekeepingCommands,
 ];
 for (const command of commands) program.addCommand(command);

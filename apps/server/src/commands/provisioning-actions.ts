@@ -7,6 +7,7 @@ import { listSites } from '../repositories/sites';
 import { findUserByLogin } from '../repositories/users';
 import { resetPassword } from '../services/accounts';
 import { addSite, createOrganisation, setLicence } from '../services/provisioning';
+import { createAccount } from '../services/user-admin';
 import { organisationId, withInstallation } from './installation-access';
 import type { DataOption } from './options';
 import { readNewPassword } from './prompt';
@@ -24,6 +25,8 @@ export interface OrganisationOptions extends SiteOptions {
   adminEmail?: string;
   region: string;
 }
+
+const USERNAME_RULE = 'takes letters, digits, dots, hyphens and underscores.';
 
 function checked<Value>(schema: z.ZodType<Value>, given: unknown, rule: string): Value {
   const parsed = schema.safeParse(given);
@@ -56,11 +59,7 @@ export async function runCreateOrganisation(options: OrganisationOptions): Promi
     sites: [checkedSite(options.site, options.timezone)],
   };
   const admin = {
-    username: checked(
-      username,
-      options.admin,
-      '--admin takes letters, digits, dots, hyphens and underscores.',
-    ),
+    username: checked(username, options.admin, `--admin ${USERNAME_RULE}`),
     email: checked(email, options.adminEmail, '--admin-email is not an e-mail address.'),
     displayName: checkedName(options.adminName ?? options.admin, "administrator's"),
     password: await readNewPassword(options.admin),
@@ -112,6 +111,17 @@ export function runListSites(options: DataOption): Promise<void> {
         );
       }
     }
+  });
+}
+
+export function runAddAdmin(code: string, given: string, options: DataOption): Promise<void> {
+  const username = checked(newAccountSchema.shape.username, given, `A username ${USERNAME_RULE}`);
+  return withInstallation(options, async (context) => {
+    const orgId = await organisationId(context, code);
+    const siteIds = (await listSites(await scopeOf(context, { orgId }))).map(({ id }) => id);
+    const account = { username, displayName: username, password: await readNewPassword(username) };
+    await createAccount(context, { orgId }, { ...account, role: 'manager', isAdmin: true, siteIds });
+    console.log(`Added ${username} as an administrator of ${code}.`);
   });
 }
 

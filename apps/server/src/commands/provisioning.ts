@@ -42,6 +42,14 @@ export const provisioningCommands: Command[] = [
     (await actions()).runListSites(options),
   ),
 
+  dataCommand('add-admin', 'add an administrator at every site, for an organisation that has lost its last')
+    .argument(...ORGANISATION)
+    .argument('<username>', "the new administrator's username")
+    .addHelpText('after', PASSWORD_HELP)
+    .action(async (code: string, username: string, options: DataOption) =>
+      (await actions()).runAddAdmin(code, username, options),
+    ),
+
   dataCommand('reset-password', 'set a new password, such as for an administrator who is locked out')
     .argument(...ORGANISATION)
     .argument('<login>', 'username or e-mail')

@@ -5,8 +5,10 @@ import type { AuditTables } from './schema/audit';
 import type { CargoTables } from './schema/cargo';
 import type { CredentialTables } from './schema/credentials';
 import type { DeskTables } from './schema/desk';
+import type { SafekeepingTables } from './schema/safekeeping';
 
-export interface Tables extends AccountTables, AuditTables, CredentialTables, CargoTables, DeskTables {}
+export interface Tables
+  extends AccountTables, AuditTables, CredentialTables, CargoTables, DeskTables, SafekeepingTables {}
 
 export type Engine = 'sqlite' | 'postgres';
 

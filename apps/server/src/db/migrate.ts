@@ -6,6 +6,7 @@ import { auditSchema } from './schema/audit';
 import { cargoSchema } from './schema/cargo';
 import { credentialsSchema } from './schema/credentials';
 import { deskSchema } from './schema/desk';
+import { safekeepingSchema } from './schema/safekeeping';
 import type { SchemaStep } from './schema/table';
 
 /** Run in name order. A released migration is never edited: a change is a new entry. */
@@ -17,7 +18,10 @@ const MIGRATIONS: Record<string, SchemaStep[]> = {
     ...cargoSchema,
     ...deskSchema,
   ],
+  '002-erasure-and-backup': safekeepingSchema,
 };
+
+export const SCHEMA_VERSION = Object.keys(MIGRATIONS).length;
 
 export async function migrate({ db, engine }: Connection): Promise<void> {
   const migrations: Record<string, Migration> = {};

@@ -84,6 +84,8 @@ export function openEncryptedSqlite(path: string, key: Buffer): Connection {
   file.pragma(`wal_autocheckpoint=${CHECKPOINT_PAGES}`);
   // Temporary files are not encrypted, so sorting must never spill to one.
   file.pragma('temp_store=MEMORY');
+  // Zeroes what is deleted, so that an erased name does not stay in a free page.
+  file.pragma('secure_delete=ON');
   file.pragma(`cache_size=-${PAGE_CACHE_KB}`);
   return connect(file);
 }

@@ -11,6 +11,9 @@ export const API_HEADERS = {
 export const FILE_POLICY =
   "default-src 'none'; img-src 'self' data:; style-src 'unsafe-inline'; frame-ancestors 'none'";
 
+export const API_DOCS_POLICY =
+  "default-src 'self'; img-src 'self' data:; object-src 'none'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'";
+
 /** For the browser app: its own origin only. Its database and barcode reader are WebAssembly. */
 export const APP_POLICY = {
   'default-src': ["'self'", 'data:', 'blob:'],

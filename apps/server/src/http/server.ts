@@ -5,8 +5,10 @@ import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import type { HttpSettings } from '../installation/settings';
 import { errorCode, SetupError } from '../installation/setup-error';
+import { keepHouse } from '../services/housekeeping';
 import { certificateSource, keepRenewed, tlsOptions } from '../tls/certificates';
 import { api, type ApiOptions } from './api';
+import { apiDocs } from './api-docs';
 import { sendFailure } from './failures';
 import { webApp } from './web-app';
 
@@ -17,6 +19,7 @@ const KEEP_ALIVE_MS = 330_000;
 const HANDSHAKE_TIMEOUT_MS = 30_000;
 const STOP_GRACE_MS = 5_000;
 const IDLE_SWEEP_MS = 50;
+const HOUSEKEEPING_MS = 3_600_000;
 
 interface ListenOptions extends Pick<ApiOptions, 'routes' | 'beforeCall'> {
   settings: HttpSettings;
@@ -46,6 +49,20 @@ async function stopGracefully(app: FastifyInstance): Promise<void> {
   app.log.info('stopped');
   clearInterval(sweep);
   clearTimeout(deadline);
+}
+
+function scheduleHousekeeping(app: FastifyInstance, context: ServerContext): void {
+  const once = (): Promise<void> =>
+    keepHouse(context).then(
+      (ledgers) => ledgers.forEach((ledger) => app.log.warn({ ledger }, 'backup ledger out of reach')),
+      (error: unknown) => app.log.error({ cause: errorCode(error) }, 'housekeeping failed'),
+    );
+  let round = once();
+  const timer = setInterval(() => void (round = once()), HOUSEKEEPING_MS).unref();
+  app.addHook('onClose', () => {
+    clearInterval(timer);
+    return round;
+  });
 }
 
 /** The one listener, which speaks TLS and nothing else. */
@@ -84,11 +101,16 @@ export async function listen(context: ServerContext, options: ListenOptions): Pr
   }
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(api, { context, routes, beforeCall, requestsPerMinute: settings.requestsPerMinute });
+  await app.register(apiDocs, { routes });
   await app.register(webApp, { webDir: settings.webDir, routes });
+  scheduleHousekeeping(app, context);
 
-  await app.listen({ host: host === 'localhost' ? '127.0.0.1' : host, port }).catch((error: unknown) => {
-    throw listenFault(error, host, port);
-  });
+  await app
+    .listen({ host: host === 'localhost' ? '127.0.0.1' : host, port })
+    .catch(async (error: unknown) => {
+      await app.close();
+      throw listenFault(error, host, port);
+    });
   keepRenewed(app.server, certificates, certificate, app.log);
   return {
     port: (app.server.address() as AddressInfo).port,

@@ -12,7 +12,7 @@ import { openStorage } from './storage';
 
 export type Surroundings = Pick<ServerContext, 'clock' | 'random' | 'hashCost'>;
 
-const REAL_WORLD: Surroundings = {
+export const REAL_WORLD: Surroundings = {
   clock: { now: () => Date.now() },
   random: { uuid: () => randomUUID(), bytes: (count) => randomBytes(count) },
   // 19 MiB and two passes, as OWASP's password storage guide gives for Argon2id.
@@ -21,8 +21,10 @@ const REAL_WORLD: Surroundings = {
 
 const EPOCH_BYTES = 4;
 
+export const newEpoch = (random: ServerRandomness): string => random.bytes(EPOCH_BYTES).toString('hex');
+
 function freshInstallation(random: ServerRandomness, region: string): Installation {
-  return { id: random.uuid(), epoch: random.bytes(EPOCH_BYTES).toString('hex'), region };
+  return { id: random.uuid(), epoch: newEpoch(random), region };
 }
 
 /** Opens the data that `settings` name, at this version's schema. Close it with `context.db.destroy()`. */

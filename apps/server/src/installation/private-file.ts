@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, rm } from 'node:fs/promises';
+import { link, mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 import { errorCode } from './setup-error';
@@ -20,6 +20,11 @@ export async function replacePrivateFile(path: string, content: string | Buffer)
   await makePrivateFolder(dirname(path));
   await writeFileAtomic(path, content, { mode: 0o600 });
   await flushFolderOf(path);
+}
+
+export async function moveIntoPlace(from: string, to: string): Promise<void> {
+  await rename(from, to);
+  await flushFolderOf(to);
 }
 
 /** Never overwrites: when two servers start together, the first file made is the one both use. */

@@ -19,19 +19,32 @@ export interface Storage {
   replaceWrappedKey(wrapped: Buffer): Promise<void>;
 }
 
+interface Opening {
+  mayCreate: boolean;
+  /** For new data; a random one when left out. */
+  installationKey?: Buffer;
+}
+
+const DATABASE_FILE = 'tally.db';
+const WRAPPED_KEY_FILE = 'installation-key.sealed';
+export const EMBEDDED_FILES = [DATABASE_FILE, WRAPPED_KEY_FILE];
+
 function noInstallation(where: string): SetupError {
   return new SetupError(`There is no installation in ${where}. Check --data and DATABASE_URL.`);
 }
 
-async function openEmbedded({ dataDir, keyFile }: StorageSettings, mayCreate: boolean): Promise<Storage> {
-  const databaseFile = join(dataDir, 'tally.db');
-  const wrappedKeyFile = join(dataDir, 'installation-key.sealed');
+async function openEmbedded(
+  { dataDir, keyFile }: StorageSettings,
+  { mayCreate, installationKey }: Opening,
+): Promise<Storage> {
+  const databaseFile = join(dataDir, DATABASE_FILE);
+  const wrappedKeyFile = join(dataDir, WRAPPED_KEY_FILE);
   if (!existsSync(wrappedKeyFile)) {
     if (existsSync(databaseFile)) {
       throw new SetupError(`${wrappedKeyFile} is missing, and the database needs it. Nothing was changed.`);
     }
     if (!mayCreate) throw noInstallation(dataDir);
-    await createPrivateFile(wrappedKeyFile, await makeWrappedInstallationKey(keyFile));
+    await createPrivateFile(wrappedKeyFile, await makeWrappedInstallationKey(keyFile, installationKey));
   }
   const keys = await unwrapInstallationKey(keyFile, await readFile(wrappedKeyFile));
   const { openEncryptedSqlite } = await import('../db/sqlite');
@@ -47,7 +60,11 @@ async function openEmbedded({ dataDir, keyFile }: StorageSettings, mayCreate: bo
   }
 }
 
-async function openShared(databaseUrl: string, keyFile: string, mayCreate: boolean): Promise<Storage> {
+async function openShared(
+  databaseUrl: string,
+  keyFile: string,
+  { mayCreate, installationKey }: Opening,
+): Promise<Storage> {
   const { openPostgres } = await import('../db/postgres');
   const connection = openPostgres(databaseUrl);
   try {
@@ -55,7 +72,7 @@ async function openShared(databaseUrl: string, keyFile: string, mayCreate: boole
       throw SetupError.because('The database at DATABASE_URL could not be reached', error);
     });
     if (!stored && !mayCreate) throw noInstallation('the database at DATABASE_URL');
-    const wrappedKey = stored ?? (await makeWrappedInstallationKey(keyFile));
+    const wrappedKey = stored ?? (await makeWrappedInstallationKey(keyFile, installationKey));
     return {
       ...(await unwrapInstallationKey(keyFile, wrappedKey)),
       connection,
@@ -68,11 +85,8 @@ async function openShared(databaseUrl: string, keyFile: string, mayCreate: boole
   }
 }
 
-export function openStorage(
-  settings: StorageSettings,
-  { mayCreate }: { mayCreate: boolean },
-): Promise<Storage> {
+export function openStorage(settings: StorageSettings, opening: Opening): Promise<Storage> {
   return settings.databaseUrl
-    ? openShared(settings.databaseUrl, settings.keyFile, mayCreate)
-    : openEmbedded(settings, mayCreate);
+    ? openShared(settings.databaseUrl, settings.keyFile, opening)
+    : openEmbedded(settings, opening);
 }

@@ -6,10 +6,17 @@ import { Sealer } from './sealer';
 export class Keyring {
   /** For what belongs to no organisation, such as the local authority. */
   readonly installation: Sealer;
+  readonly #installationKey: Buffer;
   readonly #sealers = new Map<string, OrganisationSealer>();
 
   constructor(installationKey: Buffer) {
     this.installation = new Sealer(installationKey);
+    this.#installationKey = installationKey;
+  }
+
+  /** A backup must open without this machine's master key. */
+  exportForBackup(): Buffer {
+    return this.#installationKey;
   }
 
   wrapOrganisationKey(orgId: string, key: Buffer): Buffer {

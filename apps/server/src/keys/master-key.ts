@@ -38,10 +38,13 @@ export function wrapInstallationKey(masterKey: Buffer, installationKey: Buffer):
 }
 
 /** Only for data that does not exist yet: the master key is made too, unless one is there. */
-export async function makeWrappedInstallationKey(keyFile: string): Promise<Buffer> {
+export async function makeWrappedInstallationKey(
+  keyFile: string,
+  installationKey: Buffer = randomBytes(KEY_BYTES),
+): Promise<Buffer> {
   if (!existsSync(keyFile)) await createPrivateFile(keyFile, asText([randomBytes(KEY_BYTES)]));
   const [masterKey] = await readMasterKeys(keyFile);
-  return wrapInstallationKey(masterKey, randomBytes(KEY_BYTES));
+  return wrapInstallationKey(masterKey, installationKey);
 }
 
 export async function unwrapInstallationKey(

@@ -40,6 +40,15 @@ export async function ensureSealedAuthority(on: Connection, sealed: Buffer): Pro
   return (await findSealedAuthority(on)) ?? sealed;
 }
 
+/** After a restore: earlier cursors go stale, and the key is wrapped for this machine. */
+export async function beginEpoch(
+  { db }: Connection,
+  epoch: string,
+  wrappedKey: Buffer | null,
+): Promise<void> {
+  await db.updateTable('installation').set({ epoch, wrapped_key: wrappedKey }).execute();
+}
+
 export async function readEpoch({ db }: Connection): Promise<string> {
   return (await db.selectFrom('installation').select('epoch').executeTakeFirstOrThrow()).epoch;
 }

@@ -24,9 +24,17 @@ export const loginKey = (login: string): string => login.normalize('NFKC').toLow
 
 const loginHash = ({ sealer }: Scope, login: string): string => sealer.lookup('login', loginKey(login));
 
+/** Leaves out erased accounts, so that nothing can list, rename or reopen one. */
 async function readUsers(scope: Scope, narrow: (query: UserQuery) => UserQuery): Promise<User[]> {
   const { db, orgId, sealer } = scope;
-  const rows = await narrow(db.selectFrom('users').selectAll().where('org_id', '=', orgId)).execute();
+  const erased = db
+    .selectFrom('erasures')
+    .select('person_id')
+    .where('org_id', '=', orgId)
+    .where('kind', '=', 'user');
+  const rows = await narrow(
+    db.selectFrom('users').selectAll().where('org_id', '=', orgId).where('id', 'not in', erased),
+  ).execute();
   const users = new Map<string, User>();
   for (const row of rows) {
     users.set(row.id, {

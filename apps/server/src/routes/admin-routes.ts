@@ -16,14 +16,13 @@ import {
 } from '@port-tally/domain';
 import { z } from 'zod';
 import { defineRoute, idParams, type Route } from '../http/route';
-import { MANAGERS } from '../services/access';
+import { ADMINS_ONLY, MANAGERS } from '../services/access';
 import { resetPassword } from '../services/accounts';
 import { issueApiKey, readApiKeys, revokeApiKey } from '../services/api-keys';
 import { pageOfDevices, setDeviceRevoked } from '../services/devices';
 import { changeAccount, createAccount, pageOfAccounts, setPin } from '../services/user-admin';
 
 const managers = { roles: MANAGERS };
-const admins = { roles: MANAGERS, admin: true } as const;
 
 export const adminRoutes: Route[] = [
   defineRoute({
@@ -39,7 +38,7 @@ export const adminRoutes: Route[] = [
     method: 'POST',
     path: '/users',
     summary: 'Create an account',
-    access: admins,
+    access: ADMINS_ONLY,
     body: newAccountSchema,
     reply: accountSchema,
     status: 201,
@@ -59,7 +58,7 @@ export const adminRoutes: Route[] = [
     method: 'PUT',
     path: '/users/:id/password',
     summary: "Reset a password, which ends the user's sign-ins",
-    access: admins,
+    access: ADMINS_ONLY,
     params: idParams,
     body: passwordResetSchema,
     handle: ({ context, caller, params, body }) => resetPassword(context, caller, params.id, body.password),
@@ -97,7 +96,7 @@ export const adminRoutes: Route[] = [
     method: 'GET',
     path: '/api-keys',
     summary: 'API keys, without their secrets',
-    access: admins,
+    access: ADMINS_ONLY,
     reply: pageOf(apiKeySchema),
     handle: async ({ context, caller }) => ({ items: await readApiKeys(context, caller), next: null }),
   }),
@@ -105,7 +104,7 @@ export const adminRoutes: Route[] = [
     method: 'POST',
     path: '/api-keys',
     summary: 'Issue an API key; its secret is shown only in this reply',
-    access: admins,
+    access: ADMINS_ONLY,
     body: newApiKeySchema,
     reply: issuedApiKeySchema,
     status: 201,
@@ -115,7 +114,7 @@ export const adminRoutes: Route[] = [
     method: 'DELETE',
     path: '/api-keys/:id',
     summary: 'Revoke an API key',
-    access: admins,
+    access: ADMINS_ONLY,
     params: idParams,
     handle: ({ context, caller, params }) => revokeApiKey(context, caller, params.id),
   }),

@@ -3,6 +3,7 @@ import type { Scope } from '../db/connection';
 import type { AuditEventRow } from '../db/schema/audit';
 import { BROKEN_LINK, chainEnd, linkOf } from '../keys/audit-chain';
 import { appendEvents, takeCounter } from '../repositories/audit';
+import { addToLedgers, belongsInLedger } from '../repositories/ledger';
 import type { Actor } from './access';
 
 interface AuditEntry {
@@ -28,11 +29,13 @@ export interface AuditedScope extends Scope {
   audit(entry: AuditEntry): number;
   /** A sequence number with no event, for a row that changes alongside an audited one. */
   nextSeq(): number;
+  /** The events added so far. */
+  events: readonly AuditEventRow[];
 }
 
 /** As `audited`, inside a transaction that the caller has opened. */
 export async function withAuditTrail<Result>(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock'>,
   scope: Scope,
   actor: Actor,
   work: (tx: AuditedScope) => Promise<Result>,
@@ -69,7 +72,7 @@ export async function withAuditTrail<Result>(
     return seq;
   };
 
-  const result = await work({ ...scope, now, audit, nextSeq: () => ++seq });
+  const result = await work({ ...scope, now, audit, events, nextSeq: () => ++seq });
   if (seq > counter.last_seq) await appendEvents(scope, events, chainEnd(sealer, seq, link));
   return result;
 }
@@ -84,5 +87,16 @@ export async function audited<Result>(
   work: (tx: AuditedScope) => Promise<Result>,
 ): Promise<Result> {
   const scope = await scopeOf(context, actor);
-  return context.db.transaction().execute((db) => withAuditTrail(context, { ...scope, db }, actor, work));
+  const { result, events } = await context.db
+    .transaction()
+    .execute((db) =>
+      withAuditTrail(context, { ...scope, db }, actor, async (tx) => ({
+        result: await work(tx),
+        events: tx.events,
+      })),
+    );
+  // A ledger that is out of reach never stops a revocation. Housekeeping reports it, and catches it up.
+  const lasting = events.filter(belongsInLedger);
+  if (lasting.length > 0) await addToLedgers(context, lasting);
+  return result;
 }

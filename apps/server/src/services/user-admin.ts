@@ -12,7 +12,7 @@ import { Failure, found } from '../failure';
 import { slowHash } from '../keys/secrets';
 import { endSignIns } from '../repositories/tokens';
 import { findUser, listAdmins, listUsers, readSecrets, saveUser, type User } from '../repositories/users';
-import { requireSite, type UserCaller } from './access';
+import { requireSite, type Actor, type UserCaller } from './access';
 import { auditAccount, hashSecrets, requireSoundAccount, storeNewAccount, toAccount } from './accounts';
 import { audited } from './audited';
 import { toPage } from './cursors';
@@ -33,7 +33,7 @@ export async function pageOfAccounts(
 
 export async function createAccount(
   context: ServerContext,
-  caller: UserCaller,
+  caller: Actor,
   account: NewAccount,
 ): Promise<Account> {
   const secrets = await hashSecrets(context, await scopeOf(context, caller), account);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { IssuedApiKey, Truck, Witnessed } from '@port-tally/domain';
+import type { DeletionRequest, IssuedApiKey, Truck, Witnessed } from '@port-tally/domain';
 import { found } from '../../failure';
 import type { TestClient } from '../client';
 import { TEST_PIN, type TestOrganisation } from '../organisation';
@@ -38,6 +38,7 @@ type IdName =
   | 'user'
   | 'supervisor'
   | 'device'
+  | 'deletionRequest'
   | 'apiKey';
 
 /** An organisation whose first site holds one of every kind of record. */
@@ -107,6 +108,7 @@ export async function openBusySite(server: TestServer): Promise<BusySite> {
       user: org.users.operator.id,
       supervisor: org.users.supervisor.id,
       device: clerk.deviceId,
+      deletionRequest: (await bodyOf(clerk.post<DeletionRequest>('/deletion-requests', { kind: 'user' }))).id,
       apiKey: readKey.id,
     },
     as: {

@@ -181,6 +181,19 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   'GET /api-keys': [ADMIN],
   'POST /api-keys': [ADMIN, ({ ids }) => ({ body: { name: 'Broker', access: 'read', siteIds: [ids.site] } })],
   'DELETE /api-keys/:id': [ADMIN, ({ ids }) => ({ id: ids.apiKey })],
+
+  'POST /deletion-requests': [
+    STAFF,
+    () => ({ body: { kind: 'driver', driverName: 'Driver One', note: 'By phone' } }),
+  ],
+  'GET /me/deletion-requests': [STAFF],
+  'GET /deletion-requests': [ADMIN, () => ({ query: { status: 'waiting' } })],
+  'POST /deletion-requests/:id/decline': [
+    ADMIN,
+    ({ ids }) => ({ id: ids.deletionRequest, body: { note: 'Open claim' } }),
+  ],
+  'GET /people': [ADMIN, () => ({ query: { search: 'r' } })],
+  'POST /erasures': [ADMIN, ({ driverId }) => ({ body: { kind: 'driver', id: driverId } })],
 };
 
 export const routeName = ({ method, path }: Route): string => `${method} ${path}`;
