@@ -1,13 +1,16 @@
-import { mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
-import { inCheckout, isStale } from './staleness.js';
+import { mkdirSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { COMMAND_BUILD, inCheckout, isStale } from './staleness.js';
 
-const BUNDLE = 'apps/server/dist/cli/main.js';
+// The library looks for these beside its own code, which is then the bundle.
+const API_VIEWER_FILES = ['swagger-ui-bundle.js', 'swagger-ui-bundle.js.LICENSE.txt', 'swagger-ui.css'];
 
 /** The path of the bundled `port-tally` command, built first if need be. A bundle starts several times faster than the source. */
 export async function commandBundle() {
-  if (isStale(BUNDLE, ['apps/server/src', 'packages/domain/src'])) await bundleTo(inCheckout(BUNDLE));
-  return inCheckout(BUNDLE);
+  const entry = inCheckout(COMMAND_BUILD.folder, COMMAND_BUILD.entry);
+  if (isStale(COMMAND_BUILD)) await bundleTo(entry);
+  return entry;
 }
 
 async function bundleTo(entry) {
@@ -30,6 +33,14 @@ async function bundleTo(entry) {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
   });
+
+  const { resolve } = createRequire(inCheckout('apps/server/package.json'));
+  for (const name of API_VIEWER_FILES) {
+    outputFiles.push({
+      path: join(dirname(entry), name),
+      contents: readFileSync(resolve(`swagger-ui-dist/${name}`)),
+    });
+  }
 
   // The entry goes last, so that a command starting meanwhile never meets half a bundle.
   mkdirSync(dirname(entry), { recursive: true });
