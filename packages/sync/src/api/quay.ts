@@ -104,8 +104,8 @@ export interface Weighbridge {
 
 export type IncidentFields = Pick<Incident, 'category' | 'scanId' | 'manifestLineId' | 'quantity' | 'note'>;
 export type IncidentDraft = IncidentFields & Pick<Incident, 'id' | 'photoIds'>;
-/** `label` is the linked cargo's VIN, mark or description. */
-export type IncidentView = Incident & { label: string; syncState: SyncState };
+/** `label` is the linked cargo's VIN, mark or description. The author is known while their shift is. */
+export type IncidentView = Incident & { label: string; authorName: string | null; syncState: SyncState };
 
 export interface Incidents {
   /** The site's open incidents, on any voyage, newest first. */

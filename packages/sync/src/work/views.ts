@@ -82,7 +82,8 @@ export function withSyncState<Each extends { id: string }>(
 }
 
 export function viewIncident(post: Post, incident: Incident): IncidentView {
-  return { ...withSyncState(post, incident), label: post.book.labelOf(incident) };
+  const authorName = post.store.directory.shifts.get(incident.shiftId ?? '')?.userName ?? null;
+  return { ...withSyncState(post, incident), authorName, label: post.book.labelOf(incident) };
 }
 
 /** Newest first. */

@@ -1,7 +1,10 @@
 import { pinSchema } from '@port-tally/domain';
+import { radius, stroke, targets } from '@port-tally/tokens';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, IconButton, Row } from '@/shared/ui';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '@/shared/theme';
+import { Button, Column, Field, IconButton, Row, Text, Touchable } from '@/shared/ui';
 
 const PIN_LENGTH = 6;
 const DIGIT_ROWS = ['123', '456', '789'];
@@ -17,6 +20,7 @@ interface PinPadProps {
 export function PinPad({ label, error, busy, onSubmit }: PinPadProps): ReactNode {
   const { t } = useTranslation('witnessing');
   const [pin, setPin] = useState('');
+  const swatch = useTheme().colours.control.outlined;
   const complete = pinSchema.safeParse(pin).success;
 
   function submit(): void {
@@ -27,14 +31,16 @@ export function PinPad({ label, error, busy, onSubmit }: PinPadProps): ReactNode
   }
 
   const digitKey = (digit: string): ReactNode => (
-    <Button
-      key={digit}
-      grow
-      repeatable
-      kind="outlined"
-      label={digit}
-      onPress={() => setPin((typed) => (typed + digit).slice(0, PIN_LENGTH))}
-    />
+    <Column key={digit} grow>
+      <Touchable
+        swatch={swatch}
+        aria-label={digit}
+        style={styles.key}
+        onPress={() => setPin((typed) => (typed + digit).slice(0, PIN_LENGTH))}
+      >
+        <Text step="display">{digit}</Text>
+      </Touchable>
+    </Column>
   );
 
   return (
@@ -67,6 +73,7 @@ export function PinPad({ label, error, busy, onSubmit }: PinPadProps): ReactNode
         {digitKey('0')}
         <Button
           grow
+          repeatable
           tall={false}
           label={t('confirm')}
           disabled={!complete}
@@ -78,3 +85,13 @@ export function PinPad({ label, error, busy, onSubmit }: PinPadProps): ReactNode
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  key: {
+    minHeight: targets.quay.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: stroke.control,
+  },
+});

@@ -25,7 +25,11 @@ export function WeighPage(): ReactNode {
       right={<IconButton icon="bluetooth" label={t('pairing.title')} onPress={openPairing} />}
       footer={<SaveBar form={form} />}
     >
-      <IndicatorPanel onPair={openPairing} onCapture={(pass, weight) => form.change({ [pass]: weight })} />
+      <IndicatorPanel
+        captured={form.load}
+        onPair={openPairing}
+        onCapture={(pass, weight) => form.change({ [pass]: weight })}
+      />
       <WeighFields form={form} />
       <TicketList title={t('ticket.list')} tickets={tickets} />
     </QuayFrame>

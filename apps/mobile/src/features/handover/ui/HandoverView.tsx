@@ -39,7 +39,9 @@ interface HandoverViewProps {
 export function HandoverView({ summary, note }: HandoverViewProps): ReactNode {
   const { t } = useTranslation('handover');
   const sheet = useMemo(() => sheetOf(summary), [summary]);
-  const [figure, ...counts] = sheet.counts;
+  const headline = summary.counts.tickets > summary.counts.scans ? 'tickets' : 'scans';
+  const figure = sheet.counts.find(({ name }) => name === headline);
+  const counts = sheet.counts.filter((count) => count !== figure);
   const { incidents, ...otherLists } = sheet.lists;
   const unsyncedInk = summary.counts.unsynced > 0 ? 'warning' : undefined;
 

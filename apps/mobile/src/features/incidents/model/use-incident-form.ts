@@ -4,14 +4,14 @@ import type { IncidentDraft, IncidentFields, IncidentView } from '@port-tally/sy
 import { useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import type { CargoLink } from '@/entities/cargo-link';
+import { type CargoLink, describeCargo } from '@/entities/cargo-link';
 import { parseQuantity } from '@/entities/scan';
 import { handheld, toastFailure, useLive } from '@/shared/api';
 import { DraftKeeper } from './draft-keeper';
 
 const entriesSchema = z.object({
   category: incidentCategorySchema,
-  cargo: z.custom<CargoLink>().refine(({ scanId, manifestLineId }) => scanId ?? manifestLineId),
+  cargo: z.custom<CargoLink>().refine(describeCargo),
   quantity: z.string().refine(parseQuantity),
   note: noteSchema,
 });

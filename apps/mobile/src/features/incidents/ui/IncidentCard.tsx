@@ -10,18 +10,22 @@ import { CargoCode } from '@/entities/stored-voyage';
 import { WitnessDialog } from '@/entities/witness';
 import { handheld } from '@/shared/api';
 import { formatCount, formatWhen, joinFacts } from '@/shared/lib/format';
+import { toast } from '@/shared/notifier';
 import { Button, Card, Row, StatusBadge, Text } from '@/shared/ui';
+import { CATEGORY_ICONS } from './CategoryChoice';
 
 /** A hold ends by a supervisor's PIN, on anyone's handheld. Any other incident, by a supervisor's note. */
 function SettleDialog({ incident, onClose }: { incident: IncidentView; onClose: () => void }): ReactNode {
-  const { t } = useTranslation('incidents');
+  const { t } = useTranslation(['incidents', 'queue']);
   const { id, category, label, note } = incident;
   return category === 'hold' ? (
     <WitnessDialog
       title={t('release')}
       subject={label}
       facts={note}
-      onWitness={(entry) => handheld.incidents.release(id, entry)}
+      onWitness={(entry) =>
+        handheld.incidents.release(id, entry).then(() => toast(t('queue:notice.hold-released', { label })))
+      }
       onClose={onClose}
     />
   ) : (
@@ -50,7 +54,7 @@ export function IncidentCard({ incident }: { incident: IncidentView }): ReactNod
       <Row wrap gap={8} justify="space-between">
         <StatusBadge
           tone={isHold ? 'fault' : 'warning'}
-          icon={isHold ? 'hand-left' : undefined}
+          icon={CATEGORY_ICONS[category]}
           label={t(`category.${category}`)}
         />
         <SyncBadge state={syncState} />
@@ -59,6 +63,7 @@ export function IncidentCard({ incident }: { incident: IncidentView }): ReactNod
       <Text step="caption" ink="second">
         {joinFacts(
           formatWhen(capturedAt, site.timezone),
+          incident.authorName,
           quantity > 1 && t('times', { quantity: formatCount(quantity) }),
           voyageId !== voyage.id && t('otherVoyage'),
         )}

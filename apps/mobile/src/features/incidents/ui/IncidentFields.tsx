@@ -1,11 +1,12 @@
-import { incidentCategorySchema, LIMITS } from '@port-tally/domain';
+import { LIMITS } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CargoLinkField } from '@/entities/cargo-link';
 import { QuantityField } from '@/entities/scan';
-import { ChoiceChips, FormField } from '@/shared/ui';
+import { FormField } from '@/shared/ui';
 import type { IncidentForm } from '../model/use-incident-form';
+import { CategoryChoice } from './CategoryChoice';
 import { PhotoTile } from './PhotoTile';
 
 export function IncidentFields({ form }: { form: IncidentForm }): ReactNode {
@@ -17,14 +18,7 @@ export function IncidentFields({ form }: { form: IncidentForm }): ReactNode {
 
   return (
     <>
-      <ChoiceChips
-        hideLabel
-        label={t('categoryLabel')}
-        hint={t(`effect.${category.value}`)}
-        options={incidentCategorySchema.options.map((value) => ({ value, label: t(`category.${value}`) }))}
-        value={category.value}
-        onChange={category.onChange}
-      />
+      <CategoryChoice value={category.value} onChange={category.onChange} />
       <CargoLinkField
         label={t('cargo.prompt')}
         value={cargo.field.value}

@@ -1,8 +1,10 @@
 import { LIMITS } from '@port-tally/domain';
+import { stroke } from '@port-tally/tokens';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoCapture, PhotoStrip } from '@/entities/photo';
 import { toastFailure } from '@/shared/api';
+import { useTheme } from '@/shared/theme';
 import { Card, Column, Icon, Row, Text } from '@/shared/ui';
 import type { IncidentForm } from '../model/use-incident-form';
 
@@ -14,12 +16,15 @@ export function PhotoTile({ form }: { form: IncidentForm }): ReactNode {
   const count = photoIds.length;
   const lacking = form.photoMissing ? 'fault' : undefined;
   const tone = count > 0 ? 'done' : lacking;
+  const { colours } = useTheme();
+  const { outline } = tone ? colours.tone[tone] : colours.control.outlined;
 
   return (
     <>
       <Card
         tone={tone}
         label={t('add')}
+        style={{ borderWidth: stroke.control, borderColor: outline }}
         onPress={count < LIMITS.photosPerRecord ? () => setShooting(true) : undefined}
       >
         <Row>

@@ -10,10 +10,12 @@ import { usePairing } from '../model/use-pairing';
 import { LiveWeight } from './LiveWeight';
 
 interface CaptureProps {
+  /** The weights that the truck has already. Their buttons step back, leaving the one still to press. */
+  captured: Record<Weighing['pass'], Weight | null>;
   onCapture: (pass: Weighing['pass'], weight: Weight) => void;
 }
 
-function CaptureButtons({ onCapture }: CaptureProps): ReactNode {
+function CaptureButtons({ captured, onCapture }: CaptureProps): ReactNode {
   const { t } = useTranslation('weighing');
   const refusal = useIndicator('refusal');
 
@@ -32,6 +34,7 @@ function CaptureButtons({ onCapture }: CaptureProps): ReactNode {
             key={pass}
             grow
             tall={false}
+            kind={captured[pass] ? 'outlined' : 'main'}
             label={t(`capture.${pass}`)}
             disabled={refusal !== null}
             onPress={() => capture(pass)}
@@ -47,7 +50,7 @@ function CaptureButtons({ onCapture }: CaptureProps): ReactNode {
 }
 
 /** The live weight and its capture buttons. The indicator is connected only while this is in front. */
-export function IndicatorPanel({ onCapture, onPair }: CaptureProps & { onPair: () => void }): ReactNode {
+export function IndicatorPanel({ onPair, ...capture }: CaptureProps & { onPair: () => void }): ReactNode {
   const { t } = useTranslation('weighing', { keyPrefix: 'pairing' });
   const [pairing] = usePairing();
   useConnection(pairing);
@@ -64,7 +67,7 @@ export function IndicatorPanel({ onCapture, onPair }: CaptureProps & { onPair: (
       ) : (
         <LiveWeight />
       )}
-      <CaptureButtons onCapture={onCapture} />
+      <CaptureButtons {...capture} />
     </>
   );
 }

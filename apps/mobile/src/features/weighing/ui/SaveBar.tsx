@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WitnessDialog } from '@/entities/witness';
 import { toastFailure } from '@/shared/api';
-import { ButtonPair, Dialog, Text } from '@/shared/ui';
+import { ButtonPair, ConfirmDialog, Dialog, Text } from '@/shared/ui';
 import { weightsText, witnessWords } from '../model/ticket-words';
 import type { WeighForm } from '../model/use-weigh-form';
 import { swapWeights } from '../model/weigh-draft';
+import { LoadStrip } from './LoadStrip';
 import { TicketDialog } from './TicketDialog';
 
 function SaveStepDialog({ form }: { form: WeighForm }): ReactNode {
@@ -52,15 +53,32 @@ function SaveStepDialog({ form }: { form: WeighForm }): ReactNode {
 export function SaveBar({ form }: { form: WeighForm }): ReactNode {
   const { t } = useTranslation('weighing');
   const { entries, load, clear, save } = form;
+  const [clearing, setClearing] = useState(false);
   const weighed = Boolean(entries.gross ?? entries.tare);
   const isFirstPass = weighed && !(load.gross && load.tare);
   return (
     <>
+      <LoadStrip load={load} />
       <ButtonPair
-        secondAction={{ label: t('clear'), disabled: !weighed && !entries.plate, onPress: clear }}
+        secondAction={{
+          label: t('clear'),
+          disabled: !weighed && !entries.plate,
+          onPress: weighed ? () => setClearing(true) : clear,
+        }}
         action={{ label: t(isFirstPass ? 'saveFirstPass' : 'saveTicket'), disabled: !weighed, onPress: save }}
       />
       <SaveStepDialog form={form} />
+      <ConfirmDialog
+        danger
+        visible={clearing}
+        title={t('clearTitle')}
+        confirmLabel={t('clear')}
+        onConfirm={() => {
+          clear();
+          setClearing(false);
+        }}
+        onCancel={() => setClearing(false)}
+      />
     </>
   );
 }

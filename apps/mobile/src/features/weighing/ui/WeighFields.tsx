@@ -1,36 +1,12 @@
-import { passKindSchema } from '@port-tally/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CargoLinkField } from '@/entities/cargo-link';
-import { useShift } from '@/entities/shift';
-import { formatKg, formatWhen, joinFacts } from '@/shared/lib/format';
-import { Banner, Button, Card, FactRows, Text } from '@/shared/ui';
+import { formatKg } from '@/shared/lib/format';
+import { Banner, Button, Text } from '@/shared/ui';
 import type { WeighForm } from '../model/use-weigh-form';
-import { type Load, netOf, restoreFirstPass } from '../model/weigh-draft';
+import { restoreFirstPass } from '../model/weigh-draft';
 import { ManualDialog } from './ManualDialog';
 import { PlateField } from './PlateField';
-
-function LoadCard({ load }: { load: Load }): ReactNode {
-  const { t } = useTranslation('weighing');
-  const { timezone } = useShift().site;
-  const { gross, tare, first } = load;
-  const rows = passKindSchema.options.map((pass) => {
-    const weight = load[pass];
-    const earlier = first?.used && first.pass === pass && formatWhen(first.weighing.capturedAt, timezone);
-    return {
-      label: joinFacts(t(`pass.${pass}`), earlier, weight && !weight.rawFrame && t('typed')),
-      value: weight ? formatKg(weight.kg) : t('noWeight'),
-    };
-  });
-  return (
-    <Card label={t('thisTruck')}>
-      <FactRows
-        rows={rows}
-        total={{ label: t('net'), value: gross && tare ? formatKg(netOf(gross, tare)) : t('noWeight') }}
-      />
-    </Card>
-  );
-}
 
 export function WeighFields({ form }: { form: WeighForm }): ReactNode {
   const { t } = useTranslation('weighing');
@@ -54,7 +30,6 @@ export function WeighFields({ form }: { form: WeighForm }): ReactNode {
           }}
         />
       )}
-      <LoadCard load={load} />
       <Button
         kind="outlined"
         icon="keypad-outline"

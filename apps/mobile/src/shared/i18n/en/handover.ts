@@ -35,7 +35,7 @@ export const handover = {
   earlierShift: 'Another shift',
   note: 'Handover note',
   noteHint: 'For the next operator at this site',
-  more: 'and {{count}} more in the app',
+  more: '{{count}} of them are only in the app',
   cutShort: 'Text that ends in … is in full in the app.',
   print: 'Print',
   notPrinted: 'The page could not be made. Try again.',

@@ -4,8 +4,8 @@ export const incidents = {
   category: { damage: 'Damage', hold: 'Hold', refusal: 'Refusal' },
   effect: {
     damage: 'Damaged cargo still counts as tallied.',
-    hold: 'Held cargo alarms when scanned, until a supervisor releases it.',
-    refusal: 'Refused cargo does not count as tallied.',
+    hold: 'Held cargo alarms until it is released.',
+    refusal: 'Refused cargo is taken off its linked scan.',
   },
   cargo: {
     title: 'Linked cargo',

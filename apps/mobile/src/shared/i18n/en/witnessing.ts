@@ -3,7 +3,7 @@ export const witnessing = {
   pinOf: 'PIN of {{name}}',
   erase: 'Erase digit',
   confirm: 'OK',
-  wrong_pin: 'Wrong PIN. Five wrong tries lock it for 15 minutes.',
+  wrong_pin: 'Wrong PIN. Five in a row lock it.',
   pin_locked: 'This PIN is locked for 15 minutes after five wrong tries.',
   noServer: 'A PIN cannot be checked without the server',
   noServerHint: 'Move into network coverage, then retry.',
