@@ -21,6 +21,8 @@ export function useAdapterSearch(): AdapterSearch {
 
   useEffect(() => {
     if (!searching || !bluetoothAllowed) return;
+    // Android's permission prompt pauses the app. The search that it cuts short must not end the next one.
+    let interrupted = false;
     const search = new AbortController();
     const timer = setTimeout(() => search.abort(), SEARCH_MS);
     const searchOn = (link: Adapter['link']): Promise<void> =>
@@ -31,8 +33,11 @@ export function useAdapterSearch(): AdapterSearch {
           );
         }, search.signal)
         .catch((error: unknown) => setFault(error instanceof LinkFault ? error.reason : 'unavailable'));
-    void Promise.all([searchOn('bluetooth'), searchOn('stand-in')]).then(() => setSearching(false));
+    void Promise.all([searchOn('bluetooth'), searchOn('stand-in')]).then(
+      () => interrupted || setSearching(false),
+    );
     return () => {
+      interrupted = true;
       clearTimeout(timer);
       search.abort();
     };
