@@ -1,4 +1,4 @@
-import axios, { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import axios, { isAxiosError, type AxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { strFromU8 } from 'fflate';
 import { RequestFailure } from '../api/failures';
 import type { ServerCall } from '../api/session';
@@ -101,12 +101,15 @@ export class Transport {
   }
 
   private connectionFailure(error: unknown): RequestFailure {
-    // React Native leaves the system's own words for the failure in place of the reply.
-    const detail = isAxiosError(error)
-      ? `${error.code} ${error.message} ${String((error.request as XMLHttpRequest | undefined)?.response)}`
-      : String(error);
+    const detail = isAxiosError(error) ? wordsOf(error) : String(error);
     return new RequestFailure(connectionFailureKind(detail, this.runtime.time.deviceClockLooksWrong()));
   }
+}
+
+/** React Native leaves the system's own words in `responseText`, which throws if bytes were asked for. */
+function wordsOf({ code, message, request }: AxiosError): string {
+  const sent = request as XMLHttpRequest | undefined;
+  return `${code} ${message} ${sent?.responseType === 'text' ? sent.responseText : ''}`;
 }
 
 function describe({ address, token }: Destination, call: Call): AxiosRequestConfig<Body> {
