@@ -1,5 +1,5 @@
 import { readCode } from '@port-tally/domain';
-import { endsLine, PAUSE_MS, SHORTEST_CODE } from './key-run';
+import { endsLine, KEY_GAP_MS, PAUSE_MS, SHORTEST_CODE } from './key-run';
 
 /** How long after Enter another line of the same label may begin. */
 const NEXT_LINE_MS = 80;
@@ -14,6 +14,8 @@ export function wedgePayloads(onPayload: (text: string) => void): (text: string,
   let payload = '';
   let lastAt = 0;
   let patience = 0;
+  /** The keys so far follow a VIN with no pause: they are more lines of a label that has had its beep. */
+  let belowVin = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function finish(): void {
@@ -21,12 +23,13 @@ export function wedgePayloads(onPayload: (text: string) => void): (text: string,
     // With no line end at all, it is a person's typing hard on the heels of a scan.
     const scanned = /[\n\r\t]/.test(payload.trimStart()) && text.trim().length >= SHORTEST_CODE;
     payload = '';
-    if (scanned) onPayload(text);
+    if (scanned && !(belowVin && readCode(text)?.codeType === 'qr')) onPayload(text);
   }
 
   return (text, at) => {
     clearTimeout(timer);
     if (at - lastAt > patience) finish();
+    if (payload === '') belowVin = patience === 0 && at - lastAt <= KEY_GAP_MS;
     lastAt = at;
     // The second half of a CR LF suffix.
     if (payload === '' && text.length === 1 && endsLine(text)) return;

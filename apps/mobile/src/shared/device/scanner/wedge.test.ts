@@ -82,3 +82,18 @@ it.each([
   const { scans } = keyboard().type(payload, 8).wait(1000);
   expect(scans.map(readCode)).toMatchObject([{ codeType: 'licence', value: 'D1234567' }]);
 });
+
+it.each(['\n', '\n\n'])(
+  'gives one scan, at once, for a label of lines that end in %j and begin with a VIN',
+  (end) => {
+    const keys = keyboard().type(VIN + end, 8);
+    expect(keys.scans).toEqual([VIN]);
+    keys.type(`ACCORD EX${end}SILVER${end}`, 8).wait(1000);
+    expect(keys.type('CRATE 7\n', 8).wait(1000).scans).toEqual([VIN, 'CRATE 7']);
+  },
+);
+
+it('gives every VIN of a batch that a scanner kept while out of range', () => {
+  const vins = [VIN, '1HGCM82633A004353', '1HGCM82633A004354'];
+  expect(keyboard().type(`${vins.join('\n')}\n`, 8).scans).toEqual(vins);
+});
