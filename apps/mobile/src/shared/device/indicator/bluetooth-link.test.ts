@@ -1,11 +1,12 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 import { bluetoothLink } from './bluetooth-link';
 
-const phone = vi.hoisted(() => ({}));
+const phone = vi.hoisted(() => ({ prompts: 0 }));
 vi.mock('react-native', () => ({
   Platform: { OS: 'android', Version: 33 },
   PermissionsAndroid: {
-    requestMultiple: async (names) => Object.fromEntries(names.map((name) => [name, phone.answer])),
+    requestMultiple: async () => (phone.prompts += 1),
+    check: async () => phone.allowed,
   },
 }));
 vi.mock('react-native-ble-plx', () => {
@@ -46,7 +47,7 @@ function plugIn(serviceUUID, reads, writes) {
 
 beforeEach(() => {
   vi.clearAllMocks();
-  Object.assign(phone, { answer: 'granted', radio: 'PoweredOn' });
+  Object.assign(phone, { allowed: true, radio: 'PoweredOn' });
 });
 
 it.each([
@@ -84,9 +85,18 @@ it('hangs up on a device that is no serial adapter', async () => {
 });
 
 it.each([
-  ['denied', { answer: 'never_ask_again' }],
+  ['denied', { allowed: false }],
   ['switchedOff', { radio: 'PoweredOff' }],
 ])('says when Bluetooth is %s', async (reason, state) => {
   Object.assign(phone, state);
   await expect(bluetoothLink.connect('adapter', listener)).rejects.toMatchObject({ reason });
+});
+
+it('asks for permission once however often it retries, and connects when it is given in Settings', async () => {
+  plugIn(nordic(1), nordic(3), nordic(2));
+  phone.allowed = false;
+  await Promise.allSettled([1, 2, 3].map(() => bluetoothLink.connect('adapter', listener)));
+  phone.allowed = true;
+  await bluetoothLink.connect('adapter', listener);
+  expect(phone.prompts).toBe(1);
 });

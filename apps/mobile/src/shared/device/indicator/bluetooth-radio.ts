@@ -21,14 +21,19 @@ export function asLinkFault(cause: unknown): never {
   throw new LinkFault(reason ?? 'unreachable', cause);
 }
 
+let asked: Promise<unknown> | undefined;
+
+/** Asks once a launch. Even a request that Android refuses unseen pauses the app, which then reconnects. */
 async function askPermission(): Promise<void> {
   if (Platform.OS !== 'android') return;
   const needed: Permission[] =
     Platform.Version >= 31
       ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
       : ['android.permission.ACCESS_FINE_LOCATION'];
-  const answers: Partial<Record<Permission, string>> = await PermissionsAndroid.requestMultiple(needed);
-  if (needed.some((permission) => answers[permission] !== 'granted')) throw new LinkFault('denied');
+  asked ??= Promise.allSettled([PermissionsAndroid.requestMultiple(needed)]);
+  await asked;
+  const granted = await Promise.all(needed.map((permission) => PermissionsAndroid.check(permission)));
+  if (granted.includes(false)) throw new LinkFault('denied');
 }
 
 /** iOS reports "unknown" until its radio has started and its prompt has been answered. */
