@@ -2,8 +2,8 @@ import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { HandheldPorts } from '../ports';
 
-/** 8 MB of scrypt. Hermes has no JIT, and a clerk waits for this at an offline sign-in. */
-const COST = 2 ** 13;
+/** 32 MB of scrypt, or 8 MB in JavaScript, which a phone interprets while the clerk waits to sign in. */
+const COST = { native: 2 ** 15, script: 2 ** 13 };
 
 /** Lets the device check a password that it does not hold. */
 export interface Verifier {
@@ -18,11 +18,12 @@ async function scrypt(password: string, salt: string, cost: number): Promise<str
 }
 
 export async function makeVerifier(
-  { random, stretchPassword = scrypt }: HandheldPorts,
+  { random, stretchPassword }: HandheldPorts,
   password: string,
 ): Promise<Verifier> {
   const salt = bytesToHex(random.bytes(16));
-  return { salt, cost: COST, hash: await stretchPassword(password, salt, COST) };
+  const cost = stretchPassword ? COST.native : COST.script;
+  return { salt, cost, hash: await (stretchPassword ?? scrypt)(password, salt, cost) };
 }
 
 export async function verifies(

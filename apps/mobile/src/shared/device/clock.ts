@@ -1,12 +1,14 @@
 import type { Clock } from '@port-tally/sync';
+import { androidClock } from './android-clock';
 import { ruggedHandheld } from './rugged-handheld';
 
-export const clock: Clock = {
+const standardClock: Clock = {
   now: () => Date.now(),
-  // Android's performance.now() stands still in deep sleep, which would read as a wrong clock.
-  monotonic: () => Math.round(ruggedHandheld?.elapsedRealtime() ?? performance.now()),
+  monotonic: () => Math.round(performance.now()),
   after(ms, task) {
     const timer = setTimeout(task, ms);
     return () => clearTimeout(timer);
   },
 };
+
+export const clock = ruggedHandheld ? androidClock(ruggedHandheld) : standardClock;

@@ -3,6 +3,7 @@ import { clock } from './clock';
 import { conditions } from './conditions';
 import { hardware } from './hardware';
 import { random } from './random';
+import { ruggedHandheld } from './rugged-handheld';
 import { secrets } from './secrets';
 import { databaseFile } from './storage/database-file';
 import { databaseOpener } from './storage/keyed-database';
@@ -18,4 +19,5 @@ export const handheldPorts: HandheldPorts = {
   conditions,
   random,
   hardware,
+  stretchPassword: ruggedHandheld?.scrypt.bind(ruggedHandheld),
 };

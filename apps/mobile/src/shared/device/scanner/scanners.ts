@@ -1,13 +1,13 @@
 import type { Unsubscribe } from '@port-tally/sync';
 import { scannerMaker } from '../hardware';
-import { ruggedHandheld } from '../rugged-handheld';
+import { ruggedHandheld, type RuggedHandheld } from '../rugged-handheld';
 import { builtInScanner, type Broadcasts } from './built-in-scanner';
 import { LISTEN_FOR } from './makers';
 import { scanRouter } from './scan-router';
 import { watchWedge } from './wedge';
 import { wedgePayloads } from './wedge-payloads';
 
-function broadcastsOver(android: NonNullable<typeof ruggedHandheld>): Broadcasts {
+function broadcastsOver(android: RuggedHandheld): Broadcasts {
   return {
     appId: android.packageName,
     send: ({ action, toPackage = null, extras = {} }) =>
