@@ -63,5 +63,6 @@ module.exports = {
       { android: { enableMinifyInReleaseBuilds: false, usesCleartextTraffic: false } },
     ],
     './plugins/with-site-security',
+    './plugins/with-wedge-scanners',
   ],
 };

@@ -48,6 +48,18 @@ test("traffic is TLS only, under the system's or the site's authorities", () => 
   assert.deepEqual(rules.match(/(?<=certificates src=")\w+/g), ['system', 'user']);
 });
 
+test('the barcode decoder cannot send usage reports', () => {
+  const removed = manifest.application[0].service.filter(({ $ }) => $['tools:node'] === 'remove');
+  assert.match(removed[0].$['android:name'], /TransportBackendDiscovery$/);
+  assert.ok(manifest.$['xmlns:tools']);
+});
+
+test('connecting a wedge scanner does not restart the screen', () => {
+  const handled = manifest.application[0].activity[0].$['android:configChanges'].split('|');
+  for (const change of ['keyboard', 'keyboardHidden', 'navigation'])
+    assert.ok(handled.includes(change), change);
+});
+
 test('the app asks only for the permissions it uses', () => {
   const asked = [...manifest['uses-permission'], ...manifest['uses-permission-sdk-23']]
     .filter(({ $ }) => $['tools:node'] !== 'remove')

@@ -8,7 +8,7 @@ import {
 import { readOnce } from '../files/cache';
 import type { Picture } from './lens';
 
-// A full-size bitmap is some 50 MB that the garbage collector cannot see, so each is released by hand.
+// A bitmap is 10 MB or more that the garbage collector cannot see, so each is released by hand.
 function render(context: ImageManipulatorContext): Promise<ImageRef> {
   return context.renderAsync().finally(() => context.release());
 }

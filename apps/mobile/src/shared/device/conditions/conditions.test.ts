@@ -12,7 +12,7 @@ const { device, listeners, listen } = vi.hoisted(() => {
 });
 vi.mock('react-native', () => ({ AppState: { currentState: 'active', addEventListener: listen } }));
 vi.mock('expo-battery', () => ({
-  BatteryState: { UNPLUGGED: 1, CHARGING: 2, FULL: 3 },
+  BatteryState: { UNPLUGGED: 1, CHARGING: 2, FULL: 3, NOT_CHARGING: 4 },
   getPowerStateAsync: async () => ({ batteryLevel: Math.fround(device.level), batteryState: 1 }),
   addBatteryLevelListener: listen,
   addBatteryStateListener: listen,

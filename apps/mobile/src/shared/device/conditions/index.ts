@@ -4,13 +4,16 @@ import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 
 import { inForeground, watchForeground } from '../foreground';
 import { watchPower } from './power-events';
 
+// A cradle that spares the battery holds it short of full, as "not charging".
+const PLUGGED_IN = [BatteryState.CHARGING, BatteryState.FULL, BatteryState.NOT_CHARGING];
+
 export const conditions: ConditionsSource = {
   async read() {
     const [power, network] = await Promise.all([getPowerStateAsync(), getNetworkStateAsync()]);
     return {
       // Rounded to whole percent, as Android's 32-bit 0.2 is not quite 20%.
       batteryLevel: power.batteryLevel < 0 ? null : Math.round(power.batteryLevel * 100) / 100,
-      charging: power.batteryState === BatteryState.CHARGING || power.batteryState === BatteryState.FULL,
+      charging: PLUGGED_IN.includes(power.batteryState),
       systemSaver: power.lowPowerMode,
       foreground: inForeground(),
       // Not isInternetReachable: a terminal's Wi-Fi often reaches its own server and nothing else.

@@ -31,6 +31,11 @@ it('gives 1,000 beeps from five players, with a sound and a rhythm for each outc
   expect(new Set(vibrate.mock.calls.map(String)).size).toBe(5);
 });
 
+it('starts the beep before the app can be held up by anything else', () => {
+  feedback.signal('success');
+  expect(play).toHaveBeenCalledOnce();
+});
+
 it.each([
   ['made', createAudioPlayer],
   ['played', play],

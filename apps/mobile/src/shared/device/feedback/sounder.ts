@@ -6,13 +6,15 @@ import { Platform, Vibration } from 'react-native';
 export function loadSound(sound: number): () => Promise<void> {
   const player = createAudioPlayer(sound, { keepAudioSessionActive: true });
   // Mixing needs no audio focus, so a push-to-talk call neither silences the beep nor is cut by it.
-  const mode = Promise.allSettled([
+  void Promise.allSettled([
     setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }),
   ]);
   return async () => {
-    await mode;
-    await player.seekTo(0);
+    const rewound = player.seekTo(0);
+    // Android runs the two in order. Waiting there would put the beep behind the next screen's drawing.
+    if (Platform.OS !== 'android') await rewound;
     player.play();
+    await rewound;
   };
 }
 
