@@ -63,6 +63,7 @@ export function standingScans<Each extends TalliedScan>(
     if (correction.action === 'taken-off' && car) takenOffAt.set(car, correction.capturedAt);
   }
 
+  if (voided.size === 0) return [...cargo.values()];
   return [...cargo.values()].filter(
     (scan) => !voided.has(scan.id) && scan.capturedAt >= (takenOffAt.get(carKey(scan, lines)) ?? ''),
   );

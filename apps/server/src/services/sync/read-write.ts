@@ -11,6 +11,11 @@ import {
   type WriteKind,
   type WriteRecord,
 } from '@port-tally/domain';
+import { z } from 'zod';
+
+// Compiled, because nearly every write passes through these two.
+const ENVELOPE = z.compile(writeEnvelopeSchema);
+const RECORDS = { ...WRITE_RECORDS, scan: z.compile(WRITE_RECORDS.scan) };
 
 /** `sentId` is the write's id as it was spelled, which is how the sender will look for it in the reply. */
 export type ReadWrite =
@@ -38,11 +43,11 @@ function readScanCode(scan: WriteRecord<'scan'>): Pick<WriteRecord<'scan'>, 'cod
 /** Checks one write on its own, so that a bad one never fails its batch. */
 export function readWrite(sent: unknown): ReadWrite {
   const sentId = sentIdOf(sent);
-  const envelope = writeEnvelopeSchema.safeParse(sent).data;
+  const envelope = ENVELOPE.safeParse(sent).data;
   if (envelope && envelope.format > WRITE_FORMAT) return { sentId, refusal: 'newer_format' };
   if (!envelope || !isKind(envelope.kind)) return { sentId, refusal: 'invalid_write' };
 
-  const { data: record, error } = WRITE_RECORDS[envelope.kind].safeParse(envelope.record);
+  const { data: record, error } = RECORDS[envelope.kind].safeParse(envelope.record);
   if (error) {
     const tooMany = error.issues.some(({ code, path }) => code === 'too_big' && path[0] === 'photoIds');
     return { sentId, refusal: tooMany ? 'too_many_photos' : 'invalid_write' };
