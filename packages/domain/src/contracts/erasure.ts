@@ -66,3 +66,11 @@ export const erasureSchema = z.object({
   requestId: idSchema.optional(),
 });
 export type Erasure = z.infer<typeof erasureSchema>;
+
+/** In a sync reply: whom the handheld must forget, and the `erasedSince` to send from now on. */
+export const erasedPeopleSchema = z.object({
+  userIds: z.array(z.string()),
+  driverIds: z.array(z.string()),
+  cursor: z.string(),
+});
+export type ErasedPeople = z.infer<typeof erasedPeopleSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { deviceStandingSchema } from './accounts';
+import { erasedPeopleSchema } from './erasure';
 import { cursorSchema, idSchema, instantSchema, labelSchema } from './fields';
 import { LIMITS } from './limits';
 import {
@@ -35,6 +36,8 @@ export const syncRequestSchema = z.object({
   pull: z.object({ voyageId: idSchema, cursor: cursorSchema.optional() }).optional(),
   /** These writes were acknowledged before a restore, so a missing reference holds them for a manager. */
   resent: z.boolean().optional(),
+  /** The cursor that came with the last news of erasures. */
+  erasedSince: cursorSchema.optional(),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
@@ -89,6 +92,7 @@ export const syncReplySchema = z.object({
   /** Changes when the server is restored from a backup: handhelds then send again what they kept. */
   epoch: z.string(),
   standing: deviceStandingSchema,
+  erased: erasedPeopleSchema.optional(),
   pulled: z
     .object({
       changes: changesSchema,

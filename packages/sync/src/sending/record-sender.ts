@@ -95,6 +95,7 @@ export class RecordSender {
       report: this.report(store, entries),
       pull,
       resent: entries[0]?.resent || undefined,
+      erasedSince: store.notes.erasedSince,
     });
     const expectedBytes = pull && (!pull.cursor || this.pullMayBeLarge) ? PAGE_BYTES : 0;
     const sentAt = clock.monotonic();

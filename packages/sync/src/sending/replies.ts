@@ -4,6 +4,7 @@ import type { Notice } from '../api/queue';
 import { postOf, type Core } from '../core';
 import type { Account } from '../session/keyring';
 import type { DeviceStore } from '../store/device-store';
+import { forgetPeople } from '../store/erasure';
 import type { PendingEntry } from '../store/outbox-rows';
 import { clearAllButUnsent } from '../store/pruning';
 import { applyPulled, type Pulled } from '../store/pulled';
@@ -17,7 +18,7 @@ export interface Exchange {
   reply: SyncReply;
 }
 
-/** Takes in a reply: standing, then verdicts, then changes. True when the pulled voyage is up to date. */
+/** Takes in a reply: standing, verdicts, erasures, then changes. True when the pulled voyage is up to date. */
 export async function takeReply(core: Core, store: DeviceStore, exchange: Exchange): Promise<boolean> {
   const { account, entries, pull, reply } = exchange;
   const { time, ports, notices } = core.runtime;
@@ -32,6 +33,10 @@ export async function takeReply(core: Core, store: DeviceStore, exchange: Exchan
   const count = verdicts.filter(({ state }) => state === 'refused').length;
   if (count > 0) notices.tell({ kind: 'work-refused', userId: account.user.id, count });
   if (reply.standing.revoked) await clearAllButUnsent(store, ports.photos);
+  if (reply.erased) {
+    await core.keyring.anonymise(store.scope, reply.erased.userIds);
+    await forgetPeople(store, reply.erased);
+  }
 
   if (!pull || pull.cursor !== store.notes.pulls[pull.voyageId]?.cursor) return false;
   if (!reply.pulled) return true;

@@ -1,4 +1,4 @@
-import type { Identity } from '@port-tally/domain';
+import { ERASED_USER_NAME, type Identity } from '@port-tally/domain';
 import { Mutex } from 'async-mutex';
 import { dequal } from 'dequal';
 import { DeviceRefusal } from '../api/failures';
@@ -94,6 +94,18 @@ export class Keyring {
   amend(account: Account, change: (account: Account) => Partial<Account>): Promise<void> {
     return this.update(({ accounts }) => ({
       accounts: accounts.map((each) => (isSameAccount(each, account) ? { ...each, ...change(each) } : each)),
+    }));
+  }
+
+  /** The upload credential stays, so that an erased user's unsent work still reaches a manager. */
+  anonymise(scope: string, userIds: string[]): Promise<void> {
+    const nameless = { username: '', email: null, displayName: ERASED_USER_NAME };
+    return this.update(({ accounts }) => ({
+      accounts: accounts.map((account) =>
+        account.scope === scope && userIds.includes(account.user.id)
+          ? { ...account, user: { ...account.user, ...nameless }, verifier: null }
+          : account,
+      ),
     }));
   }
 

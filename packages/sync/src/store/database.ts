@@ -53,6 +53,8 @@ export class Database {
     if (this.closed) throw new Error('The handheld has been stopped.');
     const connection = await this.ports.openDatabase();
     this.connection = connection;
+    // Zeroes what is deleted, so that an erased name does not stay in a free page.
+    await connection.select({ sql: 'PRAGMA secure_delete = ON' });
     await migrate(connection);
     if (this.repairs.length > 0) await connection.commit(this.repairs);
     this.repairs = [];

@@ -7,7 +7,7 @@ const MIGRATIONS = [
     `CREATE TABLE records (
        scope TEXT NOT NULL, shelf TEXT NOT NULL, kind TEXT NOT NULL, id TEXT NOT NULL,
        epoch TEXT, json TEXT NOT NULL, UNIQUE (scope, shelf, id, kind))`,
-    // Never updated. A write is unsent, or held, for as long as it has a row in `pending`.
+    // Updated only by an erasure. A write is unsent, or held, for as long as it has a row in `pending`.
     `CREATE TABLE writes (seq INTEGER PRIMARY KEY, scope TEXT NOT NULL, entry TEXT NOT NULL, body TEXT NOT NULL)`,
     `CREATE TABLE pending (
        seq INTEGER PRIMARY KEY, state TEXT NOT NULL DEFAULT 'queued', code TEXT,

@@ -13,6 +13,8 @@ interface PullMark {
 /** What the device keeps for itself and never sends. Each field is one row. */
 export interface Notes {
   epoch: string | null;
+  /** How far the server's erasures have been followed. */
+  erasedSince?: string;
   pulls: Record<string, PullMark>;
   /** Sites whose voyages have been fetched at least once. */
   knownSiteIds: string[];

@@ -1,6 +1,5 @@
-import type { Changes, SyncReply } from '@port-tally/domain';
+import type { SyncReply } from '@port-tally/domain';
 import { dequal } from 'dequal';
-import type { SqlStatement } from '../ports';
 import { toInstant } from '../runtime/timekeeper';
 import type { Sql } from './database';
 import type { DeviceStore } from './device-store';
@@ -54,10 +53,7 @@ export async function applyPulled(
     if (sweep && !pulled.more) await dropWhatWasLost(store, sql, voyageId);
     const { cursor } = pulled;
     const mark = pulled.more ? { ...before, cursor, sweep } : { cursor, asOf: toInstant(now) };
-    await store.commit(sql, {
-      notes: { pulls: { ...store.notes.pulls, [voyageId]: mark } },
-      statements: forgetErasedDrivers(store.scope, pulled.changes),
-    });
+    await store.commit(sql, { notes: { pulls: { ...store.notes.pulls, [voyageId]: mark } } });
   });
 }
 
@@ -90,23 +86,4 @@ async function dropWhatWasLost(store: DeviceStore, sql: Sql, voyageId: string): 
     },
   ]);
   await store.reload(sql);
-}
-
-/** Clears an erased driver from other voyages' shelves, and from the synced write that named them. */
-function forgetErasedDrivers(scope: string, { drivers = [] }: Changes): SqlStatement[] {
-  const erased = drivers.filter(({ licenceIdHash }) => licenceIdHash === '').map(({ id }) => id);
-  if (erased.length === 0) return [];
-  const params = [scope, JSON.stringify(erased)];
-  return [
-    {
-      sql: `UPDATE records SET json = json_set(json, '$.name', '', '$.licenceIdHash', '')
-            WHERE scope = ? AND id IN (SELECT value FROM json_each(?))`,
-      params,
-    },
-    {
-      sql: `DELETE FROM writes WHERE scope = ? AND entry ->> 'recordId' IN (SELECT value FROM json_each(?))
-            AND seq NOT IN (SELECT seq FROM pending)`,
-      params,
-    },
-  ];
 }

@@ -7,9 +7,8 @@ export interface DriverRow {
   org_id: string;
   id: string;
   site_id: string;
-  /** Finds every row of one person. It outlives an erasure for a time, to anonymise late copies. */
+  /** Finds every row of one person. Null once they are erased. */
   licence_digest: string | null;
-  erased_at: number | null;
   changed_seq: number;
   sealed: Buffer;
 }
@@ -103,7 +102,6 @@ export const cargoSchema: SchemaStep[] = [
       id: 'text',
       site_id: 'text',
       licence_digest: 'text?',
-      erased_at: 'integer?',
       changed_seq: 'integer',
       sealed: 'bytes',
     },

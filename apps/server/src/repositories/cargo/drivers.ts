@@ -5,7 +5,6 @@ import type { ReadableTable, RecordTable } from './record-table';
 export interface StoredDriver extends Driver {
   siteId: string;
   licenceDigest: string | null;
-  erasedAt: number | null;
 }
 
 export function licenceDigest({ sealer }: Scope, licenceIdHash: string): string {
@@ -28,14 +27,12 @@ export const STORED_DRIVERS: RecordTable<'drivers', StoredDriver> = {
     ...DRIVERS.fromRow(scope, row),
     siteId: row.site_id,
     licenceDigest: row.licence_digest,
-    erasedAt: row.erased_at,
   }),
   toRow: ({ orgId, sealer }, { licenceIdHash, name, ...driver }, changedSeq) => ({
     org_id: orgId,
     id: driver.id,
     site_id: driver.siteId,
     licence_digest: driver.licenceDigest,
-    erased_at: driver.erasedAt,
     changed_seq: changedSeq,
     sealed: sealer.seal('drivers', driver.id, { licenceIdHash, name }),
   }),

@@ -57,22 +57,19 @@ export async function anonymiseLateCopies(tx: AuditedScope, writes: readonly Tim
   const arriving = writes.filter((write) => write.kind === 'driver');
   if (arriving.length === 0) return;
   const digestOf = ({ record }: (typeof arriving)[number]): string => licenceDigest(tx, record.licenceIdHash);
-  const byId = await findDriverErasures(
-    tx,
-    'person_id',
-    arriving.map(({ record }) => record.id),
+  const ids = arriving.map(({ record }) => record.id);
+  const erasedIds = new Set(
+    (await findDriverErasures(tx, 'person_id', ids)).map(({ person_id }) => person_id),
   );
-  const byDigest = await findDriverErasures(tx, 'licence_digest', arriving.map(digestOf));
+  const storedIds = new Set((await findRecords(tx, STORED_DRIVERS, 'id', ids)).map(({ id }) => id));
+  const recent = await findDriverErasures(tx, 'licence_digest', arriving.map(digestOf));
 
-  for (const write of arriving) {
-    const { id } = write.record;
+  // A write under a stored driver's id changes nothing.
+  for (const write of arriving.filter(({ record }) => !storedIds.has(record.id))) {
     const digest = digestOf(write);
-    const erasure = byDigest.find((each) => each.licence_digest === digest && each.erased_at >= write.at);
-    if (erasure || byId.some(({ person_id }) => person_id === id)) Object.assign(write.record, NAMELESS);
-    // A write that reuses a stored driver's id changes nothing, so it must not mark that driver as erased.
-    if (erasure && (await findRecords(tx, STORED_DRIVERS, 'id', [id])).length === 0) {
-      await recordDriverErasures(tx, [id], erasure);
-    }
+    const erasure = recent.find((each) => each.licence_digest === digest && each.erased_at >= write.at);
+    if (erasure) await recordDriverErasures(tx, [write.record.id], erasure);
+    if (erasure || erasedIds.has(write.record.id)) Object.assign(write.record, NAMELESS);
   }
 }
 

@@ -5,6 +5,7 @@ import { findLaunches, launchHash, saveLaunches } from '../../repositories/cargo
 import { recordDeviceContact } from '../../repositories/devices';
 import type { UserCaller } from '../access';
 import { audited, type AuditedScope } from '../audited';
+import { anonymiseLateCopies } from '../erasure/drivers';
 import { closeBook } from './close-book';
 import { CLOCK_TOLERANCE_MS, DeviceClock } from './device-clock';
 import { enterWrite } from './enter-write';
@@ -55,11 +56,9 @@ function commitBatches(context: ServerContext, orgId: string, batches: Batch[]):
   return audited(context, { orgId }, async (tx) => {
     const timedBatches = [];
     for (const batch of batches) timedBatches.push({ ...batch, timed: await timeWrites(tx, batch) });
-    const book = await openBook(
-      tx,
-      context.random,
-      timedBatches.flatMap(({ timed }) => [...timed.values()]),
-    );
+    const arriving = timedBatches.flatMap(({ timed }) => [...timed.values()]);
+    await anonymiseLateCopies(tx, arriving);
+    const book = await openBook(tx, context.random, arriving);
 
     const replies: WriteResult[][] = [];
     for (const { caller, resent, writes, timed } of timedBatches) {

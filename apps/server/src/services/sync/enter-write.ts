@@ -82,7 +82,7 @@ function earlierVerdict({ book, author, write }: Entry, arrival: Arrival): Verdi
   const known = creates && kind !== 'shift' && kind !== 'photo' ? book[set].get(record.id) : undefined;
   if (known && 'userId' in known) return duplicateIf(known.userId === author.userId);
   if (known && kind === 'driver')
-    return duplicateIf(known.erasedAt !== null || known.licenceIdHash === record.licenceIdHash);
+    return duplicateIf(known.licenceIdHash === '' || known.licenceIdHash === record.licenceIdHash);
 
   if (arrival === 'accepted') return undefined;
   const held = book.heldByWrite.get(writeId) ?? (creates ? book.heldByRecord.get(record.id) : undefined);

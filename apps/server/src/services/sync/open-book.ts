@@ -1,5 +1,4 @@
 import type { ServerRandomness } from '../../context';
-import { licenceDigest } from '../../repositories/cargo/drivers';
 import {
   findHeldWrites,
   isAnythingHeld,
@@ -14,8 +13,7 @@ import { KINDS, RECORD_SETS, type RecordSetName } from './kinds';
 import { photosOf } from './kinds/photos';
 import { TallyBook } from './tally-book';
 
-type Topic =
-  RecordSetName | 'voyages' | 'manifests' | 'voyageShifts' | 'lines' | 'plates' | 'licences' | 'receipts';
+type Topic = RecordSetName | 'voyages' | 'manifests' | 'voyageShifts' | 'lines' | 'plates' | 'receipts';
 
 /** Everything that some writes mention, by what it is. */
 class Mentions {
@@ -45,7 +43,6 @@ class Mentions {
     if ('shiftId' in record && record.shiftId === null) this.#add('voyageShifts', record.voyageId);
     if ('scanId' in record) this.#add('scans', record.scanId);
     if (kind === 'photo') this.#add(`${record.parentType}s`, record.parentId);
-    if (kind === 'driver') this.#add('licences', record.licenceIdHash);
     if (kind === 'ticket' || kind === 'incident') this.#add('lines', record.manifestLineId);
     if (kind !== 'ticket') return;
     this.#add('plates', record.truckPlate);
@@ -83,10 +80,6 @@ export async function openBook(
   for (const set of RECORD_SETS) await book[set].load('id', mentions.of(set));
   if (mentions.of('lines').size > 0) book.lines = await findLines(tx, mentions.of('lines'));
   if (mentions.of('plates').size > 0) book.trucks = await findTrucksByPlate(tx, [...mentions.of('plates')]);
-  await book.drivers.load(
-    'licence_digest',
-    [...mentions.of('licences')].map((hash) => licenceDigest(tx, hash)),
-  );
 
   const firstPasses = book.tickets.before().map(({ weighingId }) => weighingId);
   await book.tickets.load('weighing_id', [...mentions.of('weighings'), ...firstPasses]);

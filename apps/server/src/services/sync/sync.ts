@@ -5,6 +5,7 @@ import { findLaunches, launchHash } from '../../repositories/cargo/launches';
 import { recordDeviceContact } from '../../repositories/devices';
 import type { UserCaller } from '../access';
 import { deviceStanding } from '../devices';
+import { erasedSince } from '../erasure/news';
 import { commitBatch, type Batch } from './commit-batches';
 import { pullChanges } from './pull';
 import { readWrite } from './read-write';
@@ -42,6 +43,7 @@ export async function sync(
     results,
     epoch: context.installation.epoch,
     standing: await deviceStanding(scope, caller),
+    erased: await erasedSince(context, scope, request.erasedSince),
     pulled: pull && (await pullChanges(context, scope, caller, pull)),
   };
 }

@@ -96,21 +96,9 @@ export function planDriver(entry: Entry<'driver'>): Planned {
   return {
     place: write.record,
     apply() {
-      const digest = licenceDigest(book.tx, licenceIdHash);
-      // A copy captured before the person was erased must not bring their name back.
-      const erased = book.drivers
-        .before()
-        .find(
-          ({ licenceDigest, erasedAt }) =>
-            licenceDigest === digest && erasedAt !== null && erasedAt >= write.at,
-        );
-      const driver = erased ?? {
-        orgId: book.tx.orgId,
-        licenceIdHash,
-        name,
-        licenceDigest: digest,
-        erasedAt: null,
-      };
+      // A late copy of someone who has been erased comes here without name or hash.
+      const digest = licenceIdHash === '' ? null : licenceDigest(book.tx, licenceIdHash);
+      const driver = { orgId: book.tx.orgId, licenceIdHash, name, licenceDigest: digest };
       book.drivers.put({ ...driver, id, siteId }, audit(entry, 'driver.added', write.record));
     },
   };
