@@ -83,8 +83,7 @@ function describeOperation(route: Route, requests: NamedSchemas, replies: NamedS
           reply &&
           (reply === fileReply ? { '*/*': BYTES } : asJson(replies.refer(reply, `${pascalCase(id)}Reply`))),
       },
-      '4XX': FAILURE,
-      '5XX': FAILURE,
+      default: FAILURE,
     },
   };
 }

@@ -59,6 +59,8 @@ export class NamedSchemas {
   components(): Record<string, JsonSchema> {
     const { schemas } = z.toJSONSchema(this.#names, {
       io: this.io,
+      // Only a request's parsed form, which no operation refers to, holds a transform.
+      unrepresentable: 'any',
       uri: (id) => COMPONENTS + id,
       override: loosen,
     });
