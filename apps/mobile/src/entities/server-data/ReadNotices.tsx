@@ -1,18 +1,20 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failureText } from '@/shared/api';
 import { Banner, FailureNotice, Spinner, StatusBadge } from '@/shared/ui';
 
-type Read = Pick<UseQueryResult, 'data' | 'error' | 'isStale'> & { refetch: () => Promise<unknown> };
+type Read = Pick<UseQueryResult, 'data' | 'error' | 'errorUpdateCount' | 'isStale'> & {
+  refetch: () => Promise<unknown>;
+};
 
 /** Stands in for data that has not come: a spinner, or the failure with Retry. */
 export function Unread({ read }: { read: Read }): ReactNode {
-  return read.error ? (
-    <FailureNotice hint={failureText(read.error)} onRetry={() => read.refetch()} />
-  ) : (
-    <Spinner />
-  );
+  // react-query forgets an error as each poll starts, which would swap notice and spinner for ever.
+  const [lastError, setLastError] = useState(read.error);
+  if (read.error && read.error !== lastError) setLastError(read.error);
+  const failure = read.data === undefined && read.errorUpdateCount > 0 ? lastError : read.error;
+  return failure ? <FailureNotice hint={failureText(failure)} onRetry={() => read.refetch()} /> : <Spinner />;
 }
 
 /** Also turns stale while a request hangs, long before that request fails. */

@@ -1,7 +1,7 @@
-import { notifyManager, type QueryFilters, useQueryClient } from '@tanstack/react-query';
-import { type ReactNode, useCallback, useSyncExternalStore } from 'react';
+import { focusManager, notifyManager, type QueryFilters, useQueryClient } from '@tanstack/react-query';
+import { type ReactNode, useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { failureText } from '@/shared/api';
+import { failureText, handheld, useLive } from '@/shared/api';
 import { formatWhen } from '@/shared/lib/format';
 import { Banner } from '@/shared/ui';
 import { ROOT_KEY } from './queries';
@@ -22,6 +22,12 @@ export function StaleBanner({ timeZone }: { timeZone: string }): ReactNode {
     [cache],
   );
   const stale = useSyncExternalStore(subscribe, () => cache.findAll(SHOWN_BUT_FAILING)[0]?.state);
+
+  // Polling also stops when the network goes. One last try, which fails at once, gives the reason to show.
+  const paused = useLive(handheld.power).policy.deskPollMs === null;
+  useEffect(() => {
+    if (paused && focusManager.isFocused()) void queries.invalidateQueries({ queryKey: [ROOT_KEY] });
+  }, [paused, queries]);
 
   if (!stale?.error) return null;
   return (

@@ -50,6 +50,8 @@ export function useServerRead<Reply>({ live, enabled, ...call }: Read<Reply>): U
     queryKey: serverKey(call.path, call.query),
     queryFn: ({ signal }) => handheld.client.request({ ...call, signal }),
     enabled,
+    // A read that failed is repeated too, so that its notice clears by itself.
+    refetchInterval: ({ state }) => state.error !== null && polling.refetchInterval,
     ...(live && polling),
   });
 }
@@ -73,7 +75,8 @@ export function useServerList<Reply extends Page<unknown>>({
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
     // A refresh reads every loaded page, so a list that was scrolled far refreshes less often.
-    refetchInterval: ({ state }) => (live && pollMs ? pollMs * (state.data?.pages.length ?? 1) : false),
+    refetchInterval: ({ state }) =>
+      (live || state.error) && pollMs ? pollMs * (state.data?.pages.length ?? 1) : false,
   });
 }
 

@@ -1,6 +1,7 @@
 import { type Progress, type Voyage, voyageProgress } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatCount } from '@/shared/lib/format';
 import { Column, ProgressBar, Row, StatusBadge, Text } from '@/shared/ui';
 import { formatAmount } from './cargo-words';
@@ -21,7 +22,7 @@ function MeasureBar({ progress, compact }: { progress: Progress; compact?: boole
         </Text>
       </Row>
       <ProgressBar label={name} value={tallied} total={expected} />
-      <Row justify="space-between" gap={8} wrap>
+      <Row gap={8} wrap>
         <Text step="caption" ink="second">
           {t('progress.remaining', { amount: formatAmount(measure, remaining) })}
         </Text>
@@ -31,7 +32,11 @@ function MeasureBar({ progress, compact }: { progress: Progress; compact?: boole
             label={t('progress.overBy', { amount: formatAmount(measure, overBy) })}
           />
         )}
-        {percent !== null && <Text step="label">{t('progress.percent', { percent })}</Text>}
+        {percent !== null && (
+          <Text step="label" style={styles.percent}>
+            {t('progress.percent', { percent })}
+          </Text>
+        )}
       </Row>
     </Column>
   );
@@ -56,3 +61,5 @@ export function VoyageBars({ voyage, compact }: { voyage: Voyage; compact?: bool
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ percent: { marginLeft: 'auto' } });

@@ -1,4 +1,4 @@
-import type { LinePlan, Measure } from '@port-tally/domain';
+import type { LineContent, Measure } from '@port-tally/domain';
 import { formatCount, formatTonnes } from '@/shared/lib/format';
 
 export function formatAmount(measure: Measure, amount: number): string {
@@ -6,6 +6,6 @@ export function formatAmount(measure: Measure, amount: number): string {
 }
 
 /** The code on the cargo's label, if it has one. */
-export function lineCode(line: LinePlan): string | null {
+export function lineCode(line: LineContent): string | null {
   return line.vin ?? line.chassisNo ?? line.containerNo ?? line.mark;
 }

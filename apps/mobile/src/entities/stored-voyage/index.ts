@@ -1,4 +1,5 @@
 export { formatAmount, lineCode } from './cargo-words';
 export { CargoCode, LineStatus } from './LineParts';
-export { showVoyage } from './show-voyage';
+export { showManifest, showVoyage } from './show-voyage';
 export { VoyageBars } from './VoyageBars';
+export { VoyageStatus } from './VoyageStatus';

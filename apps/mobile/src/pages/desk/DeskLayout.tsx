@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { DeskSitesProvider } from '@/entities/desk-site';
 import { PhotoViewer } from '@/entities/server-photo';
 import { useSignedIn } from '@/entities/session';
+import { TraceQueryProvider } from '@/entities/trace-query';
 import { DialogHost } from '@/shared/ui';
 import { DeskShell } from '@/widgets/desk-shell';
 
@@ -13,7 +14,9 @@ export function DeskLayout(): ReactNode {
       <DialogHost>
         <DeskShell userName={user.displayName}>
           <PhotoViewer>
-            <Slot />
+            <TraceQueryProvider>
+              <Slot />
+            </TraceQueryProvider>
           </PhotoViewer>
         </DeskShell>
       </DialogHost>

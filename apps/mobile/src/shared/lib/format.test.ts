@@ -33,3 +33,7 @@ it('loses no kilogram when it shows tonnes', () => {
   expect(formatKgAsTonnes(18_000)).toBe('18 t');
   expect(formatKgAsTonnes(24_999_999)).toBe('24,999.999 t');
 });
+
+it("uses the device's own zone for one that it has never heard of", () => {
+  expect(formatTime(new Date(2027, 0, 6, 14, 5).getTime(), 'Europe/Atlantis')).toBe('14:05');
+});

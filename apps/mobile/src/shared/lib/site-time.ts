@@ -5,19 +5,27 @@ export type Moment = string | number;
 
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
+const CLOCK_FACE: Intl.DateTimeFormatOptions = {
+  hour12: false,
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  second: '2-digit',
+};
+
+function makeClock(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-GB', { ...CLOCK_FACE, timeZone });
+  } catch {
+    // An old Android lacks newer names, such as Europe/Kyiv. The handheld is at the site, so its own zone serves.
+    return new Intl.DateTimeFormat('en-GB', CLOCK_FACE);
+  }
+}
+
 function clockOf(timeZone: string): Intl.DateTimeFormat {
-  const clock =
-    clocks.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      second: '2-digit',
-    });
+  const clock = clocks.get(timeZone) ?? makeClock(timeZone);
   clocks.set(timeZone, clock);
   return clock;
 }

@@ -52,10 +52,10 @@ export function Card({
 
   return onPress ? (
     <Touchable
-      swatch={{ fill, outline, pressed: colours.control.outlined.pressed }}
+      swatch={{ ...colours.control.outlined, ...(tone && { fill, outline }) }}
       aria-label={label}
       onPress={press}
-      style={[shape, { minHeight }, style]}
+      style={[shape, { minHeight, borderWidth: stroke.control }, style]}
     >
       {heading}
       {children}

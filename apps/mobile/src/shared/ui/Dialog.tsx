@@ -19,6 +19,8 @@ interface DialogWords extends PropsWithChildren {
   title: string;
   message?: string | undefined;
   tone?: Tone | undefined;
+  /** Pinned above the buttons, so that a failed save is seen under a long form. */
+  footer?: ReactNode;
 }
 
 interface DialogProps extends DialogWords, ButtonPairProps {
@@ -31,7 +33,8 @@ interface DialogProps extends DialogWords, ButtonPairProps {
 }
 
 function Panel(props: DialogProps): ReactNode {
-  const { title, message, tone, onDismiss, wide, closeButton, action, secondAction, children } = props;
+  const { title, message, tone, onDismiss, wide, closeButton, footer, action, secondAction, children } =
+    props;
   const { t } = useTranslation();
   const styles = useStyles();
   const padding = useGutter();
@@ -49,7 +52,7 @@ function Panel(props: DialogProps): ReactNode {
           style={[styles.panel, wide && styles.wide]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, { padding }]}>
-            <Row gap={8} align="flex-start">
+            <Row gap={8} align={closeButton ? 'center' : 'flex-start'}>
               {tone && <Icon name={TONE_ICONS[tone]} size={26} ink={tone} />}
               <Text step="title" role="heading" aria-level={2} grow>
                 {title}
@@ -61,6 +64,7 @@ function Panel(props: DialogProps): ReactNode {
           </ScrollView>
           {(action ?? secondAction) && (
             <View style={[styles.actions, { padding }]}>
+              {footer}
               <ButtonPair action={action} secondAction={secondAction} />
             </View>
           )}
@@ -125,5 +129,5 @@ const useStyles = styleHook(({ colours }) => ({
   },
   wide: { maxWidth: 2 * widths.dialog },
   body: { gap: space[12] },
-  actions: { borderTopColor: colours.rule, borderTopWidth: stroke.card },
+  actions: { gap: space[12], borderTopColor: colours.rule, borderTopWidth: stroke.card },
 }));

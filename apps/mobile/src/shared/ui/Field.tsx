@@ -33,6 +33,9 @@ export function Field(props: FieldProps): ReactNode {
         <Column grow>
           <TextInput
             autoCorrect={input.multiline === true}
+            // Devices are shared, and a browser would write whatever is typed to its profile on disk.
+            autoComplete="off"
+            importantForAutofill="no"
             {...input}
             mode="outlined"
             aria-label={label}

@@ -45,7 +45,9 @@ function Notice({
   action,
   tone,
 }: NoticeProps & { tone: Tone }): ReactNode {
-  const { fill } = useTheme().colours.tone[tone];
+  const { colours } = useTheme();
+  // The neutral fill is the page's own by day, where a disc of it would vanish.
+  const fill = tone === 'neutral' ? colours.rule : colours.tone[tone].fill;
   return (
     <Column align="center" role={tone === 'fault' ? 'alert' : undefined} style={styles.room}>
       <View style={[styles.disc, { backgroundColor: fill }]}>

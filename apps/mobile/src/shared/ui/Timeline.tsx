@@ -38,15 +38,15 @@ export function TimelineStep({
         {!last && <View style={styles.line} />}
       </Column>
       <Column grow gap={4} style={!last && styles.spaced}>
-        <Row justify="space-between" gap={0} wrap style={styles.head}>
-          <Row gap={0} wrap style={styles.what}>
+        <View style={styles.head}>
+          <View style={styles.what}>
             <Text step={subject ? 'body' : 'strong'}>{title}</Text>
             {subject}
-          </Row>
+          </View>
           <Text step="caption" ink="second">
             {time}
           </Text>
-        </Row>
+        </View>
         {children}
       </Column>
     </Row>
@@ -65,7 +65,20 @@ const useStyles = styleHook(({ colours }) => ({
     borderWidth: stroke.control,
   },
   line: { flex: 1, width: stroke.control, backgroundColor: colours.cardOutline },
-  head: { minHeight: DOT, alignContent: 'center', columnGap: space[12] },
-  what: { flexShrink: 1, columnGap: space[8] },
-  spaced: { paddingBottom: space[20] },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space[8],
+    paddingTop: space[4],
+  },
+  what: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 176,
+    columnGap: space[8],
+  },
+  spaced: { paddingBottom: space[16] },
 }));

@@ -1,6 +1,6 @@
 import { space, stroke, widths } from '@port-tally/tokens';
 import { type PropsWithChildren, type ReactNode, use, useEffect, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DensityContext, styleHook } from '@/shared/theme';
 import { ButtonPair, type ButtonPairProps, useGutter } from '@/shared/ui';
@@ -22,14 +22,16 @@ export function ScreenFrame(props: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
+  const roomy = useWindowDimensions().width >= widths.sidebarFrom;
+  const margin = roomy ? space[24] : gutter;
   const atDesk = use(DensityContext) === 'desk';
   const hasActions = Boolean(action ?? secondAction);
   const hasBar = hasActions || Boolean(footer);
   const column: ViewStyle = {
     width: '100%',
-    maxWidth: (atDesk ? widths.deskContent : widths.quayColumn) + 2 * gutter,
+    maxWidth: (atDesk ? widths.deskContent : widths.quayColumn) + 2 * margin,
     alignSelf: 'center',
-    paddingHorizontal: gutter,
+    paddingHorizontal: margin,
     gap: atDesk ? space[16] : space[12],
   };
   const scroller = useRef<ScrollView>(null);

@@ -1,6 +1,7 @@
 import { space, typeScale } from '@port-tally/tokens';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { MD3LightTheme } from 'react-native-paper';
 import { VictoryAxis, VictoryBar, VictoryChart } from 'victory-native';
 import { formatCount } from '@/shared/lib/format';
 import { useTheme } from '@/shared/theme';
@@ -13,7 +14,7 @@ export interface HourBar {
 const HEIGHT = 220;
 const LABEL_WIDTH = 72;
 const PADDING = { top: space[12], right: space[12], bottom: space[32], left: space[48] };
-const fontFamily = Platform.select({ web: 'system-ui, sans-serif', default: 'System' });
+const { fontFamily } = MD3LightTheme.fonts.default;
 
 export function HourChart({ bars, width }: { bars: HourBar[]; width: number }): ReactNode {
   const { colours } = useTheme();

@@ -6,7 +6,7 @@ import { Unread } from '@/entities/server-data';
 import { Card, Column, EmptyNotice, usePager } from '@/shared/ui';
 import type { Feed } from '../model/feed';
 
-const ENTRIES_SHOWN = 8;
+const ENTRIES_SHOWN = 6;
 
 export function LiveFeed({ feed }: { feed: UseQueryResult<Feed> }): ReactNode {
   const { t } = useTranslation('dashboard', { keyPrefix: 'feed' });

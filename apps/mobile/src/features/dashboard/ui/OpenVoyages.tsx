@@ -23,7 +23,7 @@ export function OpenVoyages({ voyages }: { voyages: Voyage[] }): ReactNode {
   const gap = useGutter();
 
   if (voyages.length === 0) {
-    const action = { label: t('voyages.seeAll'), onPress: () => router.navigate('/desk/voyages') };
+    const action = { label: t('voyage:list.add'), onPress: () => router.navigate('/desk/admin') };
     return (
       <Card>
         <EmptyNotice

@@ -1,7 +1,7 @@
-import { type Trace, traceSchema } from '@port-tally/domain';
+import { type Trace, type TraceQuery, traceSchema } from '@port-tally/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useServerRead } from '@/entities/server-data';
 
-export function useTrace(query: string): UseQueryResult<Trace> {
-  return useServerRead({ path: '/trace', query: { query }, reply: traceSchema, enabled: query !== '' });
+export function useTrace(asked: TraceQuery): UseQueryResult<Trace> {
+  return useServerRead({ path: '/trace', query: asked, reply: traceSchema, enabled: asked.query !== '' });
 }

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EventStep, foldPhotos } from '@/entities/audit-event';
 import { Unread } from '@/entities/server-data';
-import { Banner, Column, EmptyNotice, SectionTitle, Text } from '@/shared/ui';
+import { useTraceQuery } from '@/entities/trace-query';
+import { Column, EmptyNotice, SectionTitle, Text } from '@/shared/ui';
 import { useTrace } from '../api/use-trace';
+import { TracePaging } from './TracePaging';
 import { TraceSearch } from './TraceSearch';
 import { TraceSubjects } from './TraceSubjects';
 
@@ -17,7 +19,7 @@ function Findings({ trace, query, count }: { trace: Trace; query: string; count:
   return (
     <>
       <TraceSubjects lines={trace.lines} truck={trace.truck} />
-      {trace.truncated && <Banner tone="waiting" icon="information-circle" text={t('truncated')} />}
+
       {count === 0 ? (
         <EmptyNotice
           icon="search"
@@ -38,15 +40,12 @@ function Findings({ trace, query, count }: { trace: Trace; query: string; count:
   );
 }
 
-export function MovementTrace({
-  query,
-  onSearch,
-}: {
-  query: string;
-  onSearch: (query: string) => void;
-}): ReactNode {
+export function MovementTrace(): ReactNode {
+  const [{ query, before }, ask] = useTraceQuery();
   const { t } = useTranslation('trace');
-  const trace = useTrace(query);
+  const trace = useTrace({ query, before });
+  const search = (typed: string): unknown =>
+    typed === query && !before ? trace.refetch() : ask({ query: typed });
   const events = useMemo(() => foldPhotos(trace.data?.events ?? []), [trace.data]);
 
   return (
@@ -57,15 +56,19 @@ export function MovementTrace({
         renderItem={({ item }) => <EventStep inFull event={item} last={item === events.at(-1)} />}
         ListHeaderComponent={
           <Column gap={16} style={styles.head}>
-            <TraceSearch
-              query={query}
-              onSearch={(typed) => (typed === query ? trace.refetch() : onSearch(typed))}
-            />
+            <TraceSearch query={query} onSearch={search} />
             {query === '' && (
               <EmptyNotice icon="git-commit-outline" title={t('start')} hint={t('startHint')} />
             )}
             {query !== '' && !trace.data && <Unread read={trace} />}
             {trace.data && <Findings trace={trace.data} query={query} count={events.length} />}
+            {trace.data && (
+              <TracePaging
+                trace={trace.data}
+                before={before}
+                onMove={(time) => ask({ query, before: time })}
+              />
+            )}
           </Column>
         }
         maintainVisibleContentPosition={{ disabled: true }}

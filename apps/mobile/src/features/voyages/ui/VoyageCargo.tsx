@@ -1,14 +1,18 @@
 import { type CargoList, cargoListKindSchema, LIMITS, type VoyageDetail } from '@port-tally/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
 import { ServerTable } from '@/entities/server-data';
+import { showManifest } from '@/entities/stored-voyage';
 import { formatCount } from '@/shared/lib/format';
 import { useSettled } from '@/shared/lib/use-settled';
-import { ChoiceChips, EmptyNotice, Field } from '@/shared/ui';
+import { Button, ChoiceChips, EmptyNotice, Field } from '@/shared/ui';
 import { useCargoList, useLines } from '../api/voyage-calls';
 import { cargoColumns, type CargoRow, type CargoView } from './cargo-columns';
 import { VoyageSummary } from './VoyageSummary';
+
+const VIEWS: readonly CargoView[] = [...cargoListKindSchema.options, 'lines'];
 
 function NoCargo({ view, searching }: { view: CargoView; searching: boolean }): ReactNode {
   const { t } = useTranslation('voyage', { keyPrefix: 'cargo' });
@@ -20,8 +24,11 @@ function NoCargo({ view, searching }: { view: CargoView; searching: boolean }): 
 /** The voyage's progress, above whichever of its lists is chosen. */
 export function VoyageCargo({ voyage }: { voyage: VoyageDetail }): ReactNode {
   const { t } = useTranslation('voyage', { keyPrefix: 'cargo' });
-  const timeZone = useDeskSites().zoneOf(voyage.siteId);
-  const [view, setView] = useState<CargoView>(voyage.status === 'planned' ? 'lines' : 'missing');
+  const { zoneOf, mayChange } = useDeskSites();
+  const editable = mayChange(voyage.siteId) && voyage.status !== 'closed';
+  // Kept in the address, so that coming back from a trace returns to the same list.
+  const { list: asked } = useLocalSearchParams();
+  const view = VIEWS.find((each) => each === asked) ?? (voyage.status === 'planned' ? 'lines' : 'missing');
   const [typed, setTyped] = useState('');
   const search = useSettled(typed.trim());
   const lines = useLines(voyage, search, view === 'lines');
@@ -32,33 +39,37 @@ export function VoyageCargo({ voyage }: { voyage: VoyageDetail }): ReactNode {
   const newestCounts = cargo.data?.pages[0]?.counts;
   if (newestCounts && newestCounts !== counts) setCounts(newestCounts);
 
-  const options = cargoListKindSchema.options.map((value) => {
+  const options = VIEWS.map((value) => {
     const list = t(`list.${value}`);
-    return { value, label: counts ? t('counted', { list, total: formatCount(counts[value]) }) : list };
+    return {
+      value,
+      label: counts && value !== 'lines' ? t('counted', { list, total: formatCount(counts[value]) }) : list,
+    };
   });
 
   return (
     <ServerTable<CargoRow>
       title={t(`heading.${view}`)}
       list={view === 'lines' ? lines : cargo}
-      columns={cargoColumns(view, timeZone)}
+      columns={cargoColumns(view, zoneOf(voyage.siteId))}
+      right={editable && <Button kind="outlined" label={t('edit')} onPress={() => showManifest(voyage.id)} />}
       empty={<NoCargo view={view} searching={search !== ''} />}
       above={
         <>
           <VoyageSummary voyage={voyage} />
-          <ChoiceChips<CargoView>
+          <ChoiceChips
             oneLine
             hideLabel
             label={t('choose')}
-            options={[...options, { value: 'lines', label: t('list.lines') }]}
+            options={options}
             value={view}
-            onChange={setView}
+            onChange={(list) => router.setParams({ list })}
           />
           {view === 'lines' && (
             <Field
               label={t('search')}
               placeholder={t('searchExample')}
-              inputMode="search"
+
               maxLength={LIMITS.nameLength}
               value={typed}
               onChangeText={setTyped}

@@ -2,15 +2,14 @@ import type { VoyageDetail } from '@port-tally/domain';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDeskSites } from '@/entities/desk-site';
 import { ChangeFailure } from '@/entities/server-data';
-import { VoyageBars } from '@/entities/stored-voyage';
-import { ButtonPair, Row, Rule, SummaryCard, Text } from '@/shared/ui';
+import { VoyageBars, VoyageStatus } from '@/entities/stored-voyage';
+import { ButtonPair, type ButtonProps, Row, Rule, SummaryCard, Text } from '@/shared/ui';
 import { exportTally } from '../api/voyage-calls';
 import { NEXT_CHANGE, type StatusChange } from '../model/voyage-actions';
 import { StatusDialog } from './StatusDialog';
-import { VoyageStatus } from './VoyageStatus';
-import { StyleSheet, View } from 'react-native';
 
 export function VoyageSummary({ voyage }: { voyage: VoyageDetail }): ReactNode {
   const { t } = useTranslation('voyage', { keyPrefix: 'actions' });
@@ -20,6 +19,17 @@ export function VoyageSummary({ voyage }: { voyage: VoyageDetail }): ReactNode {
   const tallyExport = useMutation({ mutationFn: exportTally });
   const change = NEXT_CHANGE[voyage.status];
   const names = [...new Set(voyage.openShifts.map(({ userName }) => userName))].join(', ');
+  const changing = mayChange ? { label: t(`${change}.label`), onPress: () => setAsked(change) } : undefined;
+  const exporting: ButtonProps = {
+    label: t('export'),
+    icon: 'download-outline',
+    busy: tallyExport.isPending,
+    onPress: () => tallyExport.mutate(voyage),
+  };
+  const buttons =
+    change === 'open'
+      ? { action: changing, secondAction: exporting }
+      : { action: exporting, secondAction: changing };
 
   return (
     <SummaryCard>
@@ -35,17 +45,7 @@ export function VoyageSummary({ voyage }: { voyage: VoyageDetail }): ReactNode {
           )}
         </Row>
         <View style={styles.actions}>
-          <ButtonPair
-            secondAction={
-              mayChange ? { label: t(`${change}.label`), onPress: () => setAsked(change) } : undefined
-            }
-            action={{
-              label: t('export'),
-              icon: 'download-outline',
-              busy: tallyExport.isPending,
-              onPress: () => tallyExport.mutate(voyage),
-            }}
-          />
+          <ButtonPair {...buttons} />
         </View>
       </Row>
       <ChangeFailure failure={tallyExport.error} />

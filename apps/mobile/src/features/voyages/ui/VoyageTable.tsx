@@ -1,12 +1,12 @@
 import type { Page, StoredVoyage, Voyage } from '@port-tally/domain';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
 import { type ServerList, ServerTable } from '@/entities/server-data';
-import { showVoyage, VoyageBars } from '@/entities/stored-voyage';
+import { showVoyage, VoyageBars, VoyageStatus } from '@/entities/stored-voyage';
 import { joinFacts } from '@/shared/lib/format';
 import { Button, Column, EmptyNotice, type TableColumn, Text } from '@/shared/ui';
-import { VoyageStatus } from './VoyageStatus';
 
 interface VoyageTableProps {
   list: ServerList<Page<StoredVoyage>>;
@@ -46,7 +46,18 @@ export function VoyageTable({ list, status, emptyHint, above }: VoyageTableProps
       list={list}
       columns={columns}
       above={above}
-      empty={<EmptyNotice icon="boat-outline" title={t(`list.none.${status}`)} hint={emptyHint} />}
+      empty={
+        <EmptyNotice
+          icon="boat-outline"
+          title={t(`list.none.${status}`)}
+          hint={emptyHint}
+          action={
+            status === 'closed'
+              ? undefined
+              : { label: t('list.add'), onPress: () => router.navigate('/desk/admin') }
+          }
+        />
+      }
     />
   );
 }

@@ -1,10 +1,10 @@
 import { type CargoListKind, type ListedCargo, type ManifestLine, MEASURE_OF } from '@port-tally/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CargoCode, formatAmount, lineCode, LineStatus } from '@/entities/stored-voyage';
+import { TraceButton } from '@/entities/trace-query';
 import { i18n } from '@/shared/i18n';
 import { formatCount, formatWhen } from '@/shared/lib/format';
-import { Button, Column, type TableColumn, Text } from '@/shared/ui';
+import { Column, type TableColumn, Text } from '@/shared/ui';
 
 /** A row of any of the voyage's lists. */
 export type CargoRow = ListedCargo | ManifestLine;
@@ -38,15 +38,7 @@ function nameCell(cargo: ListedCargo): ReactNode {
 
 function traceCell(cargo: ListedCargo): ReactNode {
   const query = codeOf(cargo);
-  return (
-    query && (
-      <Button
-        kind="outlined"
-        label={t('trace')}
-        onPress={() => router.push({ pathname: '/desk/trace', params: { query } })}
-      />
-    )
-  );
+  return query && <TraceButton query={query} />;
 }
 
 function amountColumn(
@@ -64,7 +56,7 @@ function amountColumn(
 function factColumns(view: CargoView, timeZone: string): TableColumn<ListedCargo>[] {
   const ofLine: TableColumn<ListedCargo>[] = [
     { title: t('line'), width: 56, cell: ({ line }) => line && line.lineNo },
-    { title: t('billOfLading'), cell: ({ line }) => line && line.billOfLading },
+    { title: t('billOfLading'), width: 150, cell: ({ line }) => line && line.billOfLading },
   ];
   const counts = [
     amountColumn(t('expected'), (line) => (line.withdrawn ? 0 : line.expectedQty)),
@@ -106,7 +98,7 @@ function factColumns(view: CargoView, timeZone: string): TableColumn<ListedCargo
 
 export function cargoColumns(view: CargoView, timeZone: string): TableColumn<CargoRow>[] {
   const columns: TableColumn<ListedCargo>[] = [
-    { title: t('cargo'), width: 200, cell: nameCell },
+    { title: t('cargo'), width: 190, cell: nameCell },
     ...factColumns(view, timeZone),
     { title: t('trace'), width: 76, kind: 'actions', cell: traceCell },
   ];

@@ -14,8 +14,7 @@ export const dashboard = {
   },
   voyages: {
     none: 'No voyages are open',
-    noneHint: 'Open a planned voyage, and its progress shows here.',
-    seeAll: 'See voyages',
+    noneHint: 'Add a voyage or open a planned one, and its progress shows here.',
   },
   feed: {
     title: 'Live feed',

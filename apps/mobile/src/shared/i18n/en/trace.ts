@@ -12,7 +12,10 @@ export const trace = {
   events_other: '{{count}} events, oldest first',
   unmoved: 'No movement recorded yet',
   unmovedHint: 'Work still queued on a handheld appears once it has synced.',
-  truncated: 'Only the newest movements are shown. Search by ticket number or full VIN for older ones.',
+  earlierHidden: 'There are earlier movements than these',
+  earlier: 'Earlier',
+  laterHidden: 'There are later movements than these',
+  newest: 'Newest',
   viewVoyage: 'View voyage',
   registryTare: 'Registry tare {{weight}}',
   action: {

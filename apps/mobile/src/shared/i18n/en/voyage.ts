@@ -24,6 +24,7 @@ export const voyage = {
     status: 'Status',
     progress: 'Progress',
     view: 'View',
+    add: 'Add a voyage',
   },
   cargo: {
     choose: 'Cargo list',
@@ -52,7 +53,8 @@ export const voyage = {
       damaged: 'No damage has been logged',
       lines: 'This voyage has no manifest yet',
     },
-    importHint: 'Import one under Admin.',
+    importHint: 'Choose Edit manifest to import one.',
+    edit: 'Edit manifest',
     noMatch: 'No line matches',
     noMatchHint: 'Try fewer characters.',
     search: 'Search lines',

@@ -51,28 +51,46 @@ interface TableRowProps<Item> {
   stacked: boolean;
 }
 
+function StackedRow<Item>({ columns, item }: Omit<TableRowProps<Item>, 'stacked'>): ReactNode {
+  const styles = useStyles();
+  const [headline, ...others] = columns.map((column) => ({ ...column, content: column.cell(item) }));
+  const filled = others.filter(({ content }) => content === 0 || Boolean(content));
+  const actions = filled.filter(({ kind }) => kind === 'actions');
+  const facts = filled.filter(({ kind }) => kind !== 'actions');
+  return (
+    <View role="row" style={[styles.row, styles.stacked]}>
+      <View style={styles.topLine}>
+        <View role="cell" style={styles.headline}>
+          <TextOrNode step="strong">{headline?.content}</TextOrNode>
+        </View>
+        {actions.map(({ title, content }) => (
+          <View key={title} role="cell" style={styles.actions}>
+            {content}
+          </View>
+        ))}
+      </View>
+      {facts.map(({ title, content, width = USUAL_WIDTH }) => (
+        <View key={title} role="cell" style={[styles.fact, { flexBasis: width }]}>
+          <Text step="caption" ink="second">
+            {title}
+          </Text>
+          <TextOrNode>{content}</TextOrNode>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function TableRow<Item>({ columns, item, stacked }: TableRowProps<Item>): ReactNode {
   const styles = useStyles();
+  if (stacked) return <StackedRow columns={columns} item={item} />;
   return (
-    <View role="row" style={[styles.row, stacked && styles.stacked]}>
-      {columns.map((column, index) => {
-        const content = column.cell(item);
-        if (stacked && (content === null || content === '')) return null;
-        const labelled = stacked && index > 0 && column.kind !== 'actions';
-        const stackedPlace = labelled
-          ? [styles.fact, { flexBasis: column.width ?? USUAL_WIDTH }]
-          : styles.line;
-        return (
-          <View key={column.title} role="cell" style={stacked ? stackedPlace : place(column)}>
-            {labelled && (
-              <Text step="caption" ink="second">
-                {column.title}
-              </Text>
-            )}
-            <TextOrNode step={index === 0 ? 'strong' : 'body'}>{content}</TextOrNode>
-          </View>
-        );
-      })}
+    <View role="row" style={styles.row}>
+      {columns.map((column, index) => (
+        <View key={column.title} role="cell" style={place(column)}>
+          <TextOrNode step={index === 0 ? 'strong' : 'body'}>{column.cell(item)}</TextOrNode>
+        </View>
+      ))}
     </View>
   );
 }
@@ -91,6 +109,8 @@ const useStyles = styleHook(({ colours }) => ({
   },
   head: { minHeight: space[40], backgroundColor: colours.inset },
   stacked: { flexWrap: 'wrap', alignItems: 'flex-start', paddingVertical: space[12] },
-  line: { width: '100%' },
+  topLine: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space[8] },
+  headline: { flexGrow: 1, flexShrink: 1, flexBasis: 176 },
+  actions: { maxWidth: '100%' },
   fact: { flexGrow: 1, flexShrink: 1 },
 }));

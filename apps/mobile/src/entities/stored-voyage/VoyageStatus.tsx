@@ -1,7 +1,7 @@
 import type { StoredVoyage } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeskSites } from '@/entities/desk-site';
+import { useDeskSites } from '../desk-site';
 import { formatDate } from '@/shared/lib/format';
 import { StatusBadge } from '@/shared/ui';
 

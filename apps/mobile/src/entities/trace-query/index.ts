@@ -1,0 +1,2 @@
+export { TraceButton } from './TraceButton';
+export { TraceQueryProvider, useTraceQuery } from './TraceQueryProvider';
