@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { version } from '../package.json';
+import { version } from './version';
 import { backupCommands } from './commands/backup';
 import { checkManifestCommand } from './commands/check-manifest';
 import { importManifestCommand } from './commands/import-manifest';

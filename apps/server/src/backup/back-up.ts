@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pMapIterable } from 'p-map';
-import { version } from '../../package.json';
+import { version } from '../version';
 import type { ServerContext } from '../context';
 import { readSnapshot } from '../db/connection';
 import { SCHEMA_VERSION } from '../db/migrate';

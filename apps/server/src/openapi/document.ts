@@ -7,7 +7,7 @@ import {
   writeEnvelopeSchema,
 } from '@port-tally/domain';
 import { z } from 'zod';
-import { version } from '../../package.json';
+import { version } from '../version';
 import { bytesBody, fileReply, type Route } from '../http/route';
 import { NamedSchemas, parametersOf, pascalCase } from './schemas';
 
