@@ -1,0 +1,7 @@
+export { ActionDialog } from './ActionDialog';
+export { useDialogSlot, useOwnDialog } from './dialog-slot';
+export { choicesOf, type FormFieldSpec, type FormShape } from './form-fields';
+export { FormDialog } from './FormDialog';
+export { Register } from './Register';
+export { NameCell, SearchField } from './RegisterParts';
+export { useWholeList } from './use-whole-list';
