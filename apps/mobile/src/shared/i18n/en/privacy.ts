@@ -1,1 +1,60 @@
-export const privacy = {} as const;
+export const privacy = {
+  title: 'Your data',
+  about: {
+    removed: {
+      title: 'What is deleted',
+      text: 'Your name, username and e-mail, or a driver’s name and licence reference.',
+    },
+    kept: { title: 'What is kept', text: 'Scans, tickets, incidents and their times, without the name.' },
+    decided: { title: 'Who decides', text: 'Your organisation’s administrator.' },
+  },
+  own: 'Your requests',
+  kind: { user: 'User', driver: 'Driver' },
+  asked: { user: 'asked {{date}}', driver: 'asked {{date}} by {{name}}' },
+  erasedDriver: 'Erased driver',
+  status: { waiting: 'Waiting', erased: 'Anonymised {{date}}', declined: 'Declined {{date}}' },
+  form: {
+    title: 'Request deletion',
+    whose: 'Whose data',
+    user: 'Mine',
+    driver: 'A driver’s',
+    ownHint: 'Once it is deleted, you can no longer sign in.',
+    driverName: 'Driver’s name',
+    note: 'Note (optional)',
+    send: 'Send request',
+    sent: 'Request sent to your administrator',
+  },
+  requests: {
+    title: 'Deletion requests',
+    none: 'No deletion requests',
+    noneHint: 'Users lodge them under Settings, for themselves or for a driver.',
+    person: 'Person',
+    note: 'Note',
+    status: 'Status',
+  },
+  decline: {
+    action: 'Decline',
+    title: 'Decline request',
+    reason: 'Reason',
+    hint: '{{name}} will see it.',
+    done: 'Request declined',
+  },
+  find: {
+    title: 'Anonymise a person',
+    search: 'Search by name',
+    added: 'last added {{date}}',
+    none: 'Nobody by that name',
+    noneHint: 'Try the surname alone.',
+    more: 'There are more. Type more of the name.',
+  },
+  erase: {
+    title: 'Anonymise {{name}}?',
+    user: 'Their name, username and e-mail are deleted, and they can no longer sign in. Their tallies are kept.',
+    driver:
+      'Their name and licence reference are deleted from the server and the handhelds. The tallies of the cars they drove are kept.',
+    final: 'This cannot be undone',
+    notSearched: 'A name typed in a note, or seen in a photo, is not searched for.',
+    confirm: 'Anonymise',
+    done: 'Anonymised',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { ManifestLines } from './ui/ManifestLines';
