@@ -19,6 +19,8 @@ export async function typeAsWedge(keys: CDPSession, text: string): Promise<void>
 export class Clerk {
   readonly beeps: Senses['beeps'];
   readonly vibrations: Senses['vibrations'];
+  /** Stays attached, since detaching would also end the page's pretence of being offline. */
+  private wedge?: CDPSession;
 
   constructor(
     readonly page: Page,
@@ -103,9 +105,8 @@ export class Clerk {
   /** Gives the sound that answered. */
   async pullTrigger(payload: string): Promise<string | undefined> {
     const heard = this.beeps.length;
-    const keys = await this.page.context().newCDPSession(this.page);
-    await typeAsWedge(keys, `${payload}\n`);
-    await keys.detach();
+    this.wedge ??= await this.page.context().newCDPSession(this.page);
+    await typeAsWedge(this.wedge, `${payload}\n`);
     await expect
       .poll(() => this.beeps.length, { intervals: [20], message: 'a sound' })
       .toBeGreaterThan(heard);

@@ -1,7 +1,6 @@
 import { space } from '@port-tally/tokens';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -11,7 +10,10 @@ interface CardListProps<Item> {
   empty: ReactElement;
 }
 
-/** A whole shift's cards, of which only those in view are drawn. It is the screen's scroller. */
+/**
+ * A whole shift's cards, of which only those near the view are drawn. It is the screen's scroller.
+ * Not FlashList: in a browser it measures a covered screen's cards as 0 high, and then draws them all.
+ */
 export function CardList<Item extends { id: string }>({
   items,
   card,
@@ -19,7 +21,7 @@ export function CardList<Item extends { id: string }>({
   empty,
 }: CardListProps<Item>): ReactNode {
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.spaced}>{card(item)}</View>}
@@ -28,8 +30,8 @@ export function CardList<Item extends { id: string }>({
       ListEmptyComponent={empty}
       contentContainerStyle={styles.list}
       keyboardShouldPersistTaps="handled"
-      // New work goes on top, and should push the rest down in plain sight.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={8}
+      windowSize={5}
     />
   );
 }
