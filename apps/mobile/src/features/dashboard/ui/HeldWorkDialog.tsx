@@ -34,6 +34,7 @@ export function HeldWorkDialog({ work, onClose }: { work: HeldWork; onClose: () 
       closeButton
       title={t('reviewTitle', { name: work.userName })}
       onDismiss={onClose}
+      footer={<ChangeFailure failure={decision.error} />}
       action={buttonFor('accept')}
       secondAction={buttonFor('decline')}
     >
@@ -50,7 +51,6 @@ export function HeldWorkDialog({ work, onClose }: { work: HeldWork; onClose: () 
         </Row>
       ))}
       {pager}
-      <ChangeFailure failure={decision.error} />
     </Dialog>
   );
 }

@@ -39,6 +39,7 @@ export function ResolveDialog({
       busy={resolve.isPending}
       onConfirm={handleSubmit(({ note }) => resolve.mutate(note))}
       onCancel={onClose}
+      footer={<ChangeFailure failure={resolve.error} />}
     >
       {shown.map(({ id, ticketNo, at, why }) => (
         <Column key={id} gap={0}>
@@ -58,7 +59,6 @@ export function ResolveDialog({
         errorText={t('noteMissing')}
         maxLength={LIMITS.noteLength}
       />
-      <ChangeFailure failure={resolve.error} />
     </ConfirmDialog>
   );
 }

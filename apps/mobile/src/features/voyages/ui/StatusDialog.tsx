@@ -34,6 +34,7 @@ export function StatusDialog({ voyage, change, onClose }: StatusDialogProps): Re
       busy={saving.isPending}
       onConfirm={() => saving.mutate(voyage)}
       onCancel={onClose}
+      footer={<ChangeFailure failure={saving.error} />}
     >
       {change === 'close' && <VoyageBars compact voyage={voyage} />}
       {change === 'close' && openShifts.length > 0 && (
@@ -51,7 +52,6 @@ export function StatusDialog({ voyage, change, onClose }: StatusDialogProps): Re
           />
         </>
       )}
-      <ChangeFailure failure={saving.error} />
     </ConfirmDialog>
   );
 }

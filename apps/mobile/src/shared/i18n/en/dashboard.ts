@@ -78,6 +78,7 @@ export const dashboard = {
     stillHeld_other: '{{count}} records could not be accepted and stay held',
     reason: {
       voyage_closed: 'The voyage was closed',
+      shift_closed: 'Corrected after the shift was closed',
       licence_inactive: 'The site licence had lapsed',
       account_disabled: 'The account is disabled',
       site_removed: 'No longer assigned to this site',
