@@ -3,7 +3,7 @@ import { backUpTo, bareMachine } from '@port-tally/server/test-support/backups';
 import { vinNumbered } from '@port-tally/server/test-support/desk';
 import { expect, test } from 'vitest';
 import { jpeg } from './support/device';
-import { cars, MINUTE, SECOND, Terminal } from './support/terminal';
+import { cars, DAY, MINUTE, SECOND, Terminal } from './support/terminal';
 
 /** An embedded server, whose restore is onto a bare machine at the same address: PostgreSQL, where there is one. */
 async function terminalWithBackups() {
@@ -67,4 +67,48 @@ test('a sign-in that the restore lost keeps its work waiting until its author si
   await clerk.signIn('operator');
   await terminal.wait(2 * SECOND);
   expect([clerk.status.unsynced, (await terminal.totals()).talliedUnits]).toEqual([0, 6]);
+});
+
+test('work made since a restore waits for the work that it lost, so that the order holds', async () => {
+  const { terminal, backUp, restore } = await terminalWithBackups();
+  const clerk = await terminal.onShift();
+  await backUp();
+  const lost = await clerk.scanCar(1);
+  await terminal.wait(2 * SECOND);
+  await restore();
+  const since = await clerk.scanCar(2);
+  await terminal.wait(2 * MINUTE);
+  const { items } = await terminal.manage('get', '/events');
+  const recorded = items.filter(({ action }) => action === 'scan.recorded');
+  expect(recorded.map(({ entityId }) => entityId)).toEqual([lost.id, since.id]);
+});
+
+test('a handheld whose date is a month ahead keeps the synced work that a restore needs', async () => {
+  const { terminal, backUp, restore } = await terminalWithBackups();
+  const clerk = await terminal.onShift();
+  await backUp();
+  await clerk.scanCars(1, 3);
+  await terminal.wait(2 * SECOND);
+  clerk.clockError = 30 * DAY;
+  await clerk.restart();
+  await terminal.wait(2 * SECOND);
+  await restore();
+  await terminal.wait(4 * MINUTE);
+  expect((await terminal.totals()).talliedUnits).toBe(3);
+});
+
+test('a slow refusal of the old credential does not stop the work of someone who has signed in again', async () => {
+  const { terminal, backUp, restore } = await terminalWithBackups();
+  await backUp();
+  const clerk = await terminal.onShift();
+  await restore();
+  await clerk.scanCar(1);
+  await clerk.app.session.signOut();
+  await clerk.quiet();
+  clerk.network.fault = (_, { stall, deliver }) => stall(10 * SECOND).then(deliver);
+  await terminal.wait(2 * SECOND);
+  clerk.network.fault = null;
+  await clerk.signIn('operator');
+  await terminal.wait(MINUTE);
+  expect((await terminal.totals()).talliedUnits).toBe(1);
 });

@@ -58,6 +58,7 @@ export async function calmDown(terminal: Terminal): Promise<void> {
     device.ambush = null;
     device.radio.faultRate = 0;
   }
+  await world.passUntil(() => !server.isDown, PATIENCE);
   await onEveryDevice(
     terminal,
     async ({ app }) => app.session.state.get().status === 'storage-fault' && app.launch(),

@@ -13,6 +13,8 @@ interface Options {
 }
 
 const PROGRESS_EVERY = 100;
+/** Nearly all of a seed dies young, and every core already has a worker. */
+const LEAN_HEAP = ['--min-semi-space-size=32', '--max-semi-space-size=32', '--single-threaded-gc'];
 
 function wholeNumberFrom(least: number): (text: string) => number {
   return (text) => {
@@ -27,7 +29,9 @@ async function playInWorkers(
 ): Promise<void> {
   let next = from;
   const work = async (): Promise<void> => {
-    const worker = fork(new URL('worker.ts', import.meta.url));
+    const worker = fork(new URL('worker.ts', import.meta.url), {
+      execArgv: [...process.execArgv, ...LEAN_HEAP],
+    });
     let playing = next;
     worker.on('message', (message: Outcome | 'ready') => {
       if (message !== 'ready') take(message);

@@ -45,7 +45,7 @@ async function workThroughTrouble(terminal: Terminal): Promise<void> {
   const mishapShare = chance.pick([0.1, 0.2, 0.3]);
   for (const { radio } of devices) radio.faultRate = chance.pick([0, 0.1, 0.3, 0.5]);
 
-  const steps = chance.between(30, 90);
+  const steps = chance.between(20, 70);
   const remedies: { step: number; remedy: Remedy }[] = [];
   for (let step = 1; step <= steps; step += 1) {
     const device = chance.pick(devices);

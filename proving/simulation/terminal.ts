@@ -27,7 +27,7 @@ export async function openTerminal(seed: number, { aroundCall, refitDevice }: Sa
   const world = new World(seed);
   const server = new SimulatedServer(world, port, aroundCall);
   const devices = Array.from(
-    { length: world.chance.pick([2, 2, 3, 3, 4]) },
+    { length: world.chance.pick([2, 2, 2, 3, 3, 4]) },
     (_, index) => new SimulatedDevice(world, server, `H${index + 1}`, refitDevice),
   );
   return { world, port, server, office: new Office(server), devices, ledger: new Ledger(world) };

@@ -1,6 +1,6 @@
 import type { AuditEvent } from '@port-tally/domain';
 import type { FileReply } from '@port-tally/server/http/route';
-import { SECOND } from '../../support/durations';
+import { MINUTE, SECOND } from '../../support/durations';
 import type { Terminal } from '../terminal';
 import { describe, type Attempt, type List, type Making, type Records } from './ledger';
 import { LISTS, type Stock } from './stocktake';
@@ -84,6 +84,9 @@ function checkOrder({ world, ledger, devices, server }: Terminal, { events }: St
     event.action === 'write.held' ? event.detail?.recordId : madeBy(event),
   );
   for (const device of devices) {
+    // Nothing tells a first request that took minutes to arrive from a clock that is minutes slow.
+    const { longestTransit } = device.radio;
+    const leeway = longestTransit > 2 * MINUTE ? longestTransit + SECOND : SECOND;
     let last = { arrival: -1, at: -Infinity };
     for (const making of ledger.makings) {
       const record = found.get(making);
@@ -96,7 +99,7 @@ function checkOrder({ world, ledger, devices, server }: Terminal, { events }: St
         world.fault('diverged', `${what} overtook an earlier capture`);
       if (now.at < last.at)
         world.fault('diverged', `${what} is timed ${last.at - now.at} ms before an earlier capture`);
-      const isTrue = now.at >= making.begunAt - SECOND && now.at <= making.endedAt + SECOND;
+      const isTrue = now.at >= making.begunAt - SECOND && now.at <= making.endedAt + leeway;
       if (!isTrue && !device.clockWasEverWrong)
         world.fault('diverged', `${what} is mistimed by ${now.at - making.begunAt} ms`);
       last = now;

@@ -32,7 +32,8 @@ async function settleIncident(clerk: Clerk): Promise<void> {
   if (!incident) return;
   const { id, category } = incident;
   if (category === 'hold') {
-    await clerk.attempt([{ action: 'incident.released', id }], () => incidents.release(id, somePin(clerk)));
+    const pin = await somePin(clerk);
+    await clerk.attempt([{ action: 'incident.released', id }], () => incidents.release(id, pin));
     if (clerk.chance.odds(0.5)) return;
   }
   await clerk.attempt([{ action: 'incident.closed', id }], () => incidents.close(id, clerk.remark()));

@@ -82,6 +82,7 @@ export class Radio {
   spell: Fate | null = null;
   /** Requests and replies that have yet to arrive. */
   underWay = 0;
+  longestTransit = 0;
 
   constructor(
     private readonly world: World,
@@ -92,10 +93,12 @@ export class Radio {
   adapter: AxiosAdapter = async (config) => {
     const { world, server, name } = this;
     const call = callOf(config);
+    const sentAt = world.clock.now();
     const wait: Passage['wait'] = (least, most) =>
       this.carry(new Promise((resolve) => world.after(world.chance.between(least, most), resolve)));
     const deliver: Passage['deliver'] = async () => {
       const reply = await this.carry(new Promise<Reply | null>((answer) => server.receive({ call, answer })));
+      this.longestTransit = Math.max(this.longestTransit, world.clock.now() - sentAt);
       world.note(name, `  ${call.method} ${call.url}: ${describe(call, reply)}`);
       const answer = reply && { status: reply.status, data: JSON.stringify(reply.body) ?? '' };
       await wait(5, 150);

@@ -1,5 +1,7 @@
+import type { Scope } from '@port-tally/server/db/connection';
 import { openMemorySqlite } from '@port-tally/server/db/sqlite';
 import { Keyring } from '@port-tally/server/keys/keyring';
+import { rememberManifest } from '@port-tally/server/repositories/manifest-cache';
 import type { ServerContext } from '@port-tally/server/test-support';
 import { callDirectly } from '@port-tally/server/test-support/direct-call';
 import { CHEAP_HASHES } from '@port-tally/server/test-support/organisation';
@@ -28,6 +30,7 @@ const SLOW_HASHING = ['/auth/login', '/pin/verify'];
 export class SimulatedServer {
   context: ServerContext;
   wasRestored = false;
+  isDown = false;
   private disk: ReturnType<typeof openMemorySqlite>;
   private photos = new Map<string, Buffer>();
   private backup: { database: Buffer; photos: Map<string, Buffer> };
@@ -35,7 +38,6 @@ export class SimulatedServer {
   private arrivals: Arrival[] = [];
   private stepsToLive = Infinity;
   private isServingHandhelds = false;
-  private isDown = false;
 
   constructor(
     private readonly world: World,
@@ -117,6 +119,10 @@ export class SimulatedServer {
   }
 
   private start(): ServerContext {
+    // A new process has no manifest in memory, and neither has a new seed.
+    const { orgId, voyageIds } = this.port;
+    for (const id of voyageIds)
+      rememberManifest({ orgId } as Scope, { id, manifestVersion: 'forgotten' }, []);
     return {
       engine: this.disk.engine,
       db: this.disk.db.withPlugin({

@@ -38,6 +38,10 @@ export const syncRequestSchema = z.object({
   resent: z.boolean().optional(),
   /** The cursor that came with the last news of erasures. */
   erasedSince: cursorSchema.optional(),
+  /** The last epoch heard. Under another, no write is entered, since what the restore lost must go first. */
+  epoch: labelSchema.optional(),
+  /** Asks after this device's held writes. It is the length of the last `held` list, or null for none. */
+  heldCount: queueCount.nullable().optional(),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
@@ -52,6 +56,7 @@ export type WriteResult = z.infer<typeof writeResultSchema>;
 /** Stored, uncounted, until a manager accepts or declines it. */
 export type HeldCode =
   | 'voyage_closed'
+  | 'shift_closed'
   | 'licence_inactive'
   | 'account_disabled'
   | 'site_removed'
@@ -93,6 +98,10 @@ export const syncReplySchema = z.object({
   epoch: z.string(),
   standing: deviceStandingSchema,
   erased: erasedPeopleSchema.optional(),
+  /** The device's clock is over a day out, so it cannot tell which of its synced work is old enough to drop. */
+  wrongDate: z.boolean().optional(),
+  /** The ids of this device's writes that no manager has accepted, unless there are still `heldCount`. */
+  held: z.array(z.string()).optional(),
   pulled: z
     .object({
       changes: changesSchema,

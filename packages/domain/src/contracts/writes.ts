@@ -142,6 +142,10 @@ export const writeEnvelopeSchema = z.object({
   /** The app launch that made the write and that launch's monotonic time, to correct a wrong clock. */
   launchId: labelSchema.optional(),
   monotonicMs: z.number().min(0).optional(),
+  /** Counts up from one launch to the next, which keeps their writes in order whatever the clock says. */
+  launchNo: z.int().min(0).default(0),
+  /** The handheld's own copy has another time than this, so it needs the server's copy back. */
+  clockJumped: z.boolean().optional(),
   record: z.unknown(),
 });
 export type WriteEnvelope = z.infer<typeof writeEnvelopeSchema>;

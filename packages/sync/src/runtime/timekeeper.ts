@@ -25,6 +25,8 @@ export interface Stamp {
 
 /** Keeps a time that carries on from the last one known when the device's clock is reset. */
 export class Timekeeper {
+  /** Whether the server found the device's date right when it last answered. */
+  isDateConfirmed = false;
   private anchor: { at: number; monotonic: number } | null = null;
   private lastStamped = 0;
 
@@ -33,8 +35,7 @@ export class Timekeeper {
     private readonly launchId: string,
   ) {}
 
-  now(): number {
-    const device = this.clock.now();
+  now(device = this.clock.now()): number {
     const monotonic = this.clock.monotonic();
     const expected = this.anchor ? this.anchor.at + Math.floor(monotonic - this.anchor.monotonic) : device;
     if (device < expected - SECOND || device > expected + LONGEST_SLEEP) return expected;
@@ -65,11 +66,12 @@ export class Timekeeper {
 
   /** No two stamps share a millisecond, so a correction always sorts after the scan it corrects. */
   stamp(): Stamp {
-    const now = this.now();
+    const device = this.clock.now();
+    const now = this.now(device);
     this.lastStamped = Math.max(now, this.lastStamped + 1);
     const nudge = this.lastStamped - now;
     return {
-      deviceAt: toInstant(this.clock.now() + nudge),
+      deviceAt: toInstant(device + nudge),
       launchId: this.launchId,
       monotonicMs: Math.round(this.clock.monotonic() + nudge),
       steadyAt: toInstant(this.lastStamped),

@@ -26,6 +26,8 @@ export async function sendAsAuthor<Reply>(
   } catch (error) {
     if (!(error instanceof RequestFailure && error.status === 401)) throw error;
   }
-  store.outbox.strand(authorId);
+  // They may have signed in again while the old credential was being turned away.
+  if (core.keyring.accountOf(store.scope, authorId)?.quay?.uploadToken === author?.quay?.uploadToken)
+    store.outbox.strand(authorId);
   return null;
 }

@@ -95,6 +95,8 @@ export class RecordSender {
       report: this.report(store, entries),
       pull,
       resent: entries[0]?.resent || undefined,
+      epoch: store.notes.epoch ?? undefined,
+      heldCount: store.outbox.held.size > 0 ? store.outbox.heldOnServer : undefined,
       erasedSince: store.notes.erasedSince,
     });
     const expectedBytes = pull && (!pull.cursor || this.pullMayBeLarge) ? PAGE_BYTES : 0;

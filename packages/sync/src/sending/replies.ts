@@ -8,7 +8,7 @@ import { forgetPeople } from '../store/erasure';
 import type { PendingEntry } from '../store/outbox-rows';
 import { clearAllButUnsent } from '../store/pruning';
 import { applyPulled, type Pulled } from '../store/pulled';
-import { applyVerdicts, followEpoch, verdictsOn } from '../store/verdicts';
+import { applyVerdicts, followEpoch, followHeldWork, verdictsOn } from '../store/verdicts';
 
 /** One request to `/sync` and its reply. */
 export interface Exchange {
@@ -23,8 +23,9 @@ export async function takeReply(core: Core, store: DeviceStore, exchange: Exchan
   const { account, entries, pull, reply } = exchange;
   const { time, ports, notices } = core.runtime;
   time.believeDevice();
+  time.isDateConfirmed = !reply.wrongDate;
   await core.access.applyStanding(account, reply.standing);
-  // These verdicts were given without the work that the server lost, so they are asked for again after it.
+  // A restored server enters nothing until it has been sent the work that it lost.
   if (await followEpoch(store, reply.epoch)) return false;
 
   const verdicts = verdictsOn(entries, reply.results);
@@ -32,6 +33,7 @@ export async function takeReply(core: Core, store: DeviceStore, exchange: Exchan
   await store.database.forSync((sql) => applyVerdicts(store, sql, verdicts, time.now()));
   const count = verdicts.filter(({ state }) => state === 'refused').length;
   if (count > 0) notices.tell({ kind: 'work-refused', userId: account.user.id, count });
+  if (reply.held) await followHeldWork(store, reply.held, time.now());
   if (reply.standing.revoked) await clearAllButUnsent(store, ports.photos);
   if (reply.erased) {
     await core.keyring.anonymise(store.scope, reply.erased.userIds);

@@ -78,7 +78,9 @@ export class Scheduler {
   }
 
   get hasWork(): boolean {
-    return Boolean(this.store?.outbox.nextWrites(1).length) || (this.isSaving && this.hasPhotos);
+    // Photos that wait for a pass of records must bring one about, even with nobody signed in.
+    const photosWait = this.isSaving || this.records.failure !== null;
+    return Boolean(this.store?.outbox.nextWrites(1).length) || (photosWait && this.hasPhotos);
   }
 
   private get hasPhotos(): boolean {
@@ -165,7 +167,8 @@ export class Scheduler {
     lane.succeeded();
     this.review();
     const { store } = this;
-    // Only just after the server has answered, when the device's clock is known to be about right.
+    // Only just after the server has confirmed the date: a clock that is weeks ahead would drop today's work.
+    if (lane !== this.records || !this.core.runtime.time.isDateConfirmed) return;
     if (!store || this.hasWork || this.now - this.prunedAt < PRUNE_EVERY) return;
     this.prunedAt = this.now;
     this.core.runtime.errands.run(keepHouse(this.core, store));

@@ -28,6 +28,7 @@ export interface StoreChange {
 export class DeviceStore {
   /** The place in the order of the newest write. */
   lastSeq = 0;
+  readonly launchNo: number;
   readonly books = new Map<string, VoyageBook>();
 
   constructor(
@@ -36,7 +37,9 @@ export class DeviceStore {
     public notes: Notes,
     public directory: Shelf,
     public outbox: Outbox,
-  ) {}
+  ) {
+    this.launchNo = notes.launchNo + 1;
+  }
 
   get workingVoyageId(): string | undefined {
     return this.directory.shifts.get(this.notes.workingShiftId ?? '')?.voyageId;

@@ -6,7 +6,7 @@ interface PullMark {
   cursor?: string;
   /** When the device last had every change. */
   asOf?: string;
-  /** The server was restored, so what this pull does not bring again no longer exists. */
+  /** The voyage is being read afresh, and what does not come again is lost or finished with. */
   sweep?: boolean;
 }
 
@@ -22,6 +22,8 @@ export interface Notes {
   /** The hold position of each open shift. */
   positions: Record<string, string>;
   ticketsIssued: number;
+  /** The number of the last launch that captured anything. */
+  launchNo: number;
   /** By voyage. */
   drafts: Record<string, IncidentDraft[]>;
 }
@@ -33,6 +35,7 @@ const BLANK: Notes = {
   workingShiftId: null,
   positions: {},
   ticketsIssued: 0,
+  launchNo: 0,
   drafts: {},
 };
 

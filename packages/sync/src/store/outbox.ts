@@ -24,6 +24,9 @@ export class Outbox {
   readonly entries = new Set<PendingEntry>();
   /** The few entries that change a record, so that a pull need not look through the rest. */
   readonly patching = new Set<PendingEntry>();
+  readonly held = new Set<PendingEntry>();
+  /** How many of this device's writes the server last said it held. Null once it has held another. */
+  heldOnServer: number | null = null;
   private readonly creators = new Map<string, PendingEntry>();
   /** For each record that cannot reach the server, the write that is in its way. */
   private readonly obstacles = new Map<string, PendingEntry>();
@@ -38,6 +41,7 @@ export class Outbox {
     this.entries.add(entry);
     if (entry.creates) this.creators.set(entry.recordId, entry);
     if (entry.patches) this.patching.add(entry);
+    if (entry.state === 'held') this.held.add(entry);
     this.noteObstacle(entry);
     this.regroup(entry.captureId, [...this.partsOf(entry.captureId), entry]);
   }
@@ -46,6 +50,7 @@ export class Outbox {
     for (const { entry, state, code = null } of verdicts) {
       if (state === 'synced') this.forget(entry);
       else Object.assign(entry, { state, code });
+      this.noteHeld(entry, state === 'held');
       this.regroup(
         entry.captureId,
         this.partsOf(entry.captureId).filter((part) => this.entries.has(part)),
@@ -128,6 +133,12 @@ export class Outbox {
     this.entries.delete(entry);
     this.patching.delete(entry);
     if (entry.creates) this.creators.delete(entry.recordId);
+  }
+
+  private noteHeld(entry: PendingEntry, isHeld: boolean): void {
+    if (!isHeld) return void this.held.delete(entry);
+    this.held.add(entry);
+    this.heldOnServer = null;
   }
 
   private findObstacles(): void {

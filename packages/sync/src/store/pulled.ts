@@ -1,11 +1,8 @@
 import type { SyncReply } from '@port-tally/domain';
-import { dequal } from 'dequal';
 import { toInstant } from '../runtime/timekeeper';
 import type { Sql } from './database';
 import type { DeviceStore } from './device-store';
-import type { Entry, Verdict } from './outbox-rows';
 import { patched, type AnyRecord, type RecordKind } from './records';
-import { applyVerdicts } from './verdicts';
 
 export type Pulled = NonNullable<SyncReply['pulled']>;
 
@@ -35,54 +32,42 @@ export async function applyPulled(
   pulled: Pulled,
   now: number,
 ): Promise<void> {
-  const { epoch } = store.notes;
+  const { epoch, pulls } = store.notes;
+  if (pulled.restarted || (pulls[voyageId]?.sweep && !pulls[voyageId].cursor))
+    await doubtShelf(store, voyageId);
   for (const [kind, all] of Object.entries(pulled.changes) as [RecordKind, AnyRecord[]][]) {
     for (const slice of slicesOf(all)) {
-      await store.database.forSync(async (sql) => {
-        await store.commit(sql, {
+      await store.database.forSync((sql) =>
+        store.commit(sql, {
           filings: [{ voyageId, kind, epoch, records: underLocalChanges(store, slice) }],
-        });
-        await applyVerdicts(store, sql, acceptedByManager(store, slice), now);
-      });
+        }),
+      );
     }
   }
 
   await store.database.forSync(async (sql) => {
     const before = store.notes.pulls[voyageId];
     const sweep = pulled.restarted || before?.sweep;
-    if (sweep && !pulled.more) await dropWhatWasLost(store, sql, voyageId);
+    if (sweep && !pulled.more) await dropDoubted(store, sql, voyageId);
     const { cursor } = pulled;
     const mark = pulled.more ? { ...before, cursor, sweep } : { cursor, asOf: toInstant(now) };
     await store.commit(sql, { notes: { pulls: { ...store.notes.pulls, [voyageId]: mark } } });
   });
 }
 
-/** The server shows held work to no one, so a held record or change that arrives has been accepted. */
-function acceptedByManager({ outbox }: DeviceStore, records: AnyRecord[]): Verdict[] {
-  return records.flatMap((record) =>
-    outbox
-      .partsOf(outbox.creatorOf(record.id)?.captureId ?? record.id)
-      .filter((entry) => entry.state === 'held' && isShownBy(record, entry))
-      .map((entry): Verdict => ({ entry, state: 'synced' })),
-  );
+/** Takes the server's mark off its records. Those that it sends again get it back. */
+function doubtShelf({ database, scope }: DeviceStore, voyageId: string): Promise<void> {
+  const sql = `UPDATE records SET epoch = '' WHERE scope = ? AND shelf = ? AND epoch IS NOT NULL`;
+  return database.forSync(({ commit }) => commit([{ sql, params: [scope, voyageId] }]));
 }
 
-function isShownBy(record: AnyRecord, { creates, recordId, patches = [] }: Entry): boolean {
-  if (creates && recordId === record.id) return true;
-  // The server may have corrected the time at which a shift ended.
-  const timeless = (each: AnyRecord): object => ({ ...each, endedAt: null });
-  return patches.some(
-    (patch) => patch.id === record.id && dequal(timeless(patched(record, patch)), timeless(record)),
-  );
-}
-
-/** After a restore, drops the records that the server no longer has and this device did not make. */
-async function dropWhatWasLost(store: DeviceStore, sql: Sql, voyageId: string): Promise<void> {
+/** Drops what a restore lost, and other voyages' work that was finished meanwhile. What was made here stays. */
+async function dropDoubted(store: DeviceStore, sql: Sql, voyageId: string): Promise<void> {
   await sql.commit([
     {
-      sql: `DELETE FROM records WHERE scope = ? AND shelf = ? AND epoch <> ?
-            AND id NOT IN (SELECT entry ->> 'recordId' FROM writes)`,
-      params: [store.scope, voyageId, store.notes.epoch],
+      sql: `DELETE FROM records WHERE scope = ? AND shelf = ? AND epoch = '' AND id NOT IN (
+              SELECT entry ->> 'recordId' FROM writes WHERE entry ->> 'creates' AND entry ->> 'voyageId' = ?)`,
+      params: [store.scope, voyageId, voyageId],
     },
   ]);
   await store.reload(sql);

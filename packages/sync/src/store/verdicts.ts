@@ -34,12 +34,27 @@ export async function applyVerdicts(
     if ((setAside || entry.state !== 'queued') && !isPhoto(entry)) recount.add(entry.voyageId);
     // The device's copy shows a change that did not happen, so it reads the voyage again.
     if (setAside && entry.patches?.length)
-      pulls[entry.voyageId] = { ...pulls[entry.voyageId], cursor: undefined };
+      pulls[entry.voyageId] = { ...pulls[entry.voyageId], cursor: undefined, sweep: true };
   }
   const notes = recount.size > 0 ? { pulls } : {};
   await store.commit(sql, { notes, statements: saveVerdicts(store.scope, verdicts, at) });
   store.outbox.apply(verdicts);
   for (const voyageId of recount) store.books.get(voyageId)?.reindex();
+}
+
+/** A write that the server held and no longer lists has been accepted by a manager. */
+export function followHeldWork(store: DeviceStore, heldWriteIds: string[], at: number): Promise<void> {
+  return store.database.forSync(async (sql) => {
+    const stillHeld = new Set(heldWriteIds);
+    const accepted = [...store.outbox.held].filter(({ writeId }) => !stillHeld.has(writeId));
+    await applyVerdicts(
+      store,
+      sql,
+      accepted.map((entry) => ({ entry, state: 'synced' })),
+      at,
+    );
+    store.outbox.heldOnServer = stillHeld.size;
+  });
 }
 
 /** True when the server has been restored from a backup. All that it had acknowledged is then queued again. */
@@ -51,7 +66,10 @@ export async function followEpoch(store: DeviceStore, epoch: string): Promise<bo
       await sql.commit([queueEverythingAgain(store.scope)]);
       await store.reload(sql);
     }
-    await store.commit(sql, { notes: { epoch } });
+    const pulls = Object.entries(store.notes.pulls).map(
+      ([id, { asOf }]) => [id, { asOf, sweep: true }] as const,
+    );
+    await store.commit(sql, { notes: { epoch, pulls: Object.fromEntries(pulls) } });
   });
   return restored;
 }

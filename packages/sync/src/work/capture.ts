@@ -91,7 +91,10 @@ async function storeCapture(core: Core, sql: Sql, post: Post, capture: Capture):
   try {
     await store.commit(sql, {
       filings: [...made, ...changed.map(({ after }) => after)],
-      notes: capture.notes,
+      notes:
+        store.notes.launchNo === store.launchNo
+          ? capture.notes
+          : { ...capture.notes, launchNo: store.launchNo },
       statements: queued.flatMap(({ entry, body }) => saveWrite(store.scope, entry, body)),
     });
   } catch (error) {
@@ -122,7 +125,7 @@ function plan({ runtime, keyring }: Core, post: Post, capture: Capture): Plan {
   for (const write of capture.writes) {
     const stamp = runtime.time.stamp();
     const writeId = runtime.newWriteId();
-    const { checked, body } = check(write, writeId, stamp);
+    const { checked, body } = check(write, writeId, stamp, store.launchNo);
     const { deviceId } = keyring.contents;
     const { made, patches } = effectOf(checked, { post, deviceId, at: stamp.steadyAt, witnessUserId });
     const recordId = checked.record.id;
@@ -167,14 +170,21 @@ function check(
   { kind, record }: Write,
   writeId: string,
   stamp: Stamp,
+  launchNo: number,
 ): { checked: CheckedWrite; body: string } {
   const timed = { ...record, [TIME_FIELDS[kind] ?? 'capturedAt']: stamp.deviceAt };
   const parsed = WRITE_RECORDS[kind].safeParse(timed);
   if (!parsed.success) throw new DeviceRefusal('invalid-input', parsed.error);
   const { launchId, monotonicMs } = stamp;
+  const clocks = {
+    launchId,
+    launchNo,
+    monotonicMs,
+    clockJumped: stamp.steadyAt !== stamp.deviceAt || undefined,
+  };
   return {
     checked: { kind, record: parsed.data } as CheckedWrite,
-    body: JSON.stringify({ writeId, kind, format: WRITE_FORMAT, launchId, monotonicMs, record: timed }),
+    body: JSON.stringify({ writeId, kind, format: WRITE_FORMAT, ...clocks, record: timed }),
   };
 }
 

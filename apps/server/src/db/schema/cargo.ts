@@ -82,7 +82,9 @@ export interface LaunchRow {
   monotonic_ms: number;
   /** How far behind the device's clock was then. */
   skew_ms: number;
+  launch_no: number;
   last_write_at: number | null;
+  last_write_monotonic_ms: number;
 }
 
 export interface CargoTables extends RecordTables {
@@ -181,7 +183,9 @@ export const cargoSchema: SchemaStep[] = [
       seen_at: 'integer',
       monotonic_ms: 'real',
       skew_ms: 'integer',
+      launch_no: 'integer',
       last_write_at: 'integer?',
+      last_write_monotonic_ms: 'real',
     },
     key: ['org_id', 'device_id', 'launch_hash'],
   }),

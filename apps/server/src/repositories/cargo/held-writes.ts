@@ -48,6 +48,16 @@ export async function isAnythingHeld({ db, orgId }: Scope): Promise<boolean> {
   return row !== undefined;
 }
 
+export async function heldWriteIdsOf({ db, orgId }: Scope, deviceId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('held_writes')
+    .select('id')
+    .where('org_id', '=', orgId)
+    .where('device_id', '=', deviceId)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 /** Oldest first, by write id or by the id of the record written. */
 export async function findHeldWrites(
   scope: Scope,

@@ -8,7 +8,9 @@ export interface Launch {
   monotonicMs: number;
   /** How far behind the device's clock was; 0 when it was near enough. */
   skewMs: number;
+  launchNo: number;
   lastWriteAt: number | null;
+  lastWriteMonotonicMs: number;
 }
 
 /** Handhelds keep acknowledged writes for a week; after that a launch is rarely heard of again. */
@@ -28,7 +30,9 @@ export async function findLaunches({ db, orgId }: Scope, deviceId: string): Prom
       'seen_at as seenAt',
       'monotonic_ms as monotonicMs',
       'skew_ms as skewMs',
+      'launch_no as launchNo',
       'last_write_at as lastWriteAt',
+      'last_write_monotonic_ms as lastWriteMonotonicMs',
     ])
     .where('org_id', '=', orgId)
     .where('device_id', '=', deviceId)
@@ -56,10 +60,12 @@ export async function saveLaunches(
     seen_at: launch.seenAt,
     monotonic_ms: launch.monotonicMs,
     skew_ms: launch.skewMs,
+    launch_no: launch.launchNo,
     last_write_at: launch.lastWriteAt,
+    last_write_monotonic_ms: launch.lastWriteMonotonicMs,
   }));
   await insertRows(scope, 'launches', rows, {
     key: ['org_id', 'device_id', 'launch_hash'],
-    update: ['seen_at', 'monotonic_ms', 'skew_ms', 'last_write_at'],
+    update: ['seen_at', 'monotonic_ms', 'skew_ms', 'launch_no', 'last_write_at', 'last_write_monotonic_ms'],
   });
 }

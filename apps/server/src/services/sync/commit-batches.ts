@@ -27,7 +27,7 @@ async function timeWrites(tx: AuditedScope, batch: Batch): Promise<Map<ReadWrite
     launches: [...launches.values()],
     find: (id: string) => launches.get(launchHash(tx, id)),
   };
-  const clock = new DeviceClock(receivedAt, history, batch);
+  const clock = new DeviceClock(receivedAt, history, report);
 
   const timed = new Map<ReadWrite, TimedWrite>();
   for (const read of batch.writes) {
@@ -43,7 +43,7 @@ async function timeWrites(tx: AuditedScope, batch: Batch): Promise<Map<ReadWrite
       record,
       at,
       flags,
-      asSent: at === claimed && !read.reread,
+      asSent: at === claimed && !read.reread && !read.envelope.clockJumped,
     } as TimedWrite);
   }
   await saveLaunches(tx, caller.deviceId, clock.learned, receivedAt);

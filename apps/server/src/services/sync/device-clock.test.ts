@@ -5,21 +5,35 @@ const MINUTE = 60_000;
 const NOW = Date.parse('2027-03-01T12:00:00Z');
 const ago = (minutes) => NOW - minutes * MINUTE;
 const YEAR = 365 * 24 * 60;
+const LAUNCHES = ['old', 'earlier', 'before', 'lost', 'now'];
 
 /** Sends in launch "now", 600 monotonic minutes in. Gives how many minutes ago each write is placed. */
-function place(sentAt, writes, { known = {}, resent = false } = {}) {
+function place(sentAt, writes, { known = {} } = {}) {
   const history = { launches: Object.values(known), find: (id) => known[id] };
   const report = { sentAt: new Date(sentAt).toISOString(), launchId: 'now', monotonicMs: 600 * MINUTE };
-  const clock = new DeviceClock(NOW, history, { report, resent });
+  const clock = new DeviceClock(NOW, history, report);
   return writes.map(
     ([claimed, launchId, minutes]) =>
-      (NOW - clock.trueTime(claimed, { launchId, monotonicMs: minutes * MINUTE })) / MINUTE,
+      (NOW -
+        clock.trueTime(claimed, {
+          launchId,
+          launchNo: LAUNCHES.indexOf(launchId),
+          monotonicMs: minutes * MINUTE,
+        })) /
+      MINUTE,
   );
 }
 
-const lastWrote = (minutes) => ({
-  known: { earlier: { seenAt: ago(minutes), monotonicMs: 0, skewMs: 0, lastWriteAt: ago(minutes) } },
-});
+/** What the server knows after a write in that launch, made and sent so many minutes ago. */
+function lastWrote(minutes, launchId = 'earlier') {
+  const [at, monotonicMs] = [ago(minutes), Math.max(0, 600 - minutes) * MINUTE];
+  const lastWrite = {
+    launchNo: LAUNCHES.indexOf(launchId),
+    lastWriteAt: at,
+    lastWriteMonotonicMs: monotonicMs,
+  };
+  return { known: { [launchId]: { seenAt: at, monotonicMs, skewMs: 0, ...lastWrite } } };
+}
 
 describe("a handheld's clock", () => {
   it('is believed when it is within two minutes', () => {
@@ -71,7 +85,29 @@ describe("a handheld's clock", () => {
   });
 
   it('keeps the times of old work that is sent again after a restore', () => {
-    expect(place(NOW, [[ago(5_000), 'old', 3]], { ...lastWrote(10), resent: true })).toEqual([5_000]);
+    expect(place(NOW, [[ago(5_000), 'old', 3]], lastWrote(10))).toEqual([5_000]);
+  });
+
+  it.each(['before', 'now'])(
+    'keeps the order when it is set back a minute after a write in launch "%s"',
+    (launchId) => {
+      const [first, second] = place(ago(1), [
+        [ago(10), launchId, 590],
+        [ago(10.5), 'now', 590.5],
+      ]);
+      expect(second).toBeLessThan(first);
+    },
+  );
+
+  it('keeps the time of a write that is retried after later ones', () => {
+    expect(place(NOW, [[ago(11), 'now', 589]], lastWrote(10, 'now'))).toEqual([11]);
+  });
+
+  it('is corrected when set back three minutes, but not when its request took that long', () => {
+    expect(place(ago(3), [[ago(4), 'now', 599]], lastWrote(60, 'now'))).toEqual([1]);
+    const { known } = lastWrote(60, 'now');
+    known.now.seenAt = ago(63);
+    expect(place(ago(3), [[ago(4), 'now', 599]], { known })).toEqual([4]);
   });
 
   it('moves a write with no clock data only when it is in the future', () => {

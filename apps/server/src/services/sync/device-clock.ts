@@ -4,13 +4,26 @@ import type { Launch } from '../../repositories/cargo/launches';
 
 export const CLOCK_TOLERANCE_MS = 2 * millisecondsInMinute;
 const LONGEST_OFFLINE_MS = 26 * millisecondsInWeek;
+/** The server gives up on a request that takes longer. */
+const LONGEST_TRANSIT_MS = 5 * millisecondsInMinute;
+const NO_WRITES = { launchNo: 0, lastWriteAt: null, lastWriteMonotonicMs: 0 };
 
 type Report = Pick<NonNullable<SyncRequest['report']>, 'sentAt' | 'launchId' | 'monotonicMs'>;
-type Stamp = Pick<WriteEnvelope, 'launchId' | 'monotonicMs'>;
+type Stamp = Pick<WriteEnvelope, 'launchId' | 'launchNo' | 'monotonicMs'>;
 
 export interface ClockHistory {
   launches: readonly Launch[];
   find(launchId: string): Launch | undefined;
+}
+
+/** A request that was slow to arrive looks like a slow clock, except that its clock has not been set back. */
+function trueSendingTime(report: Report, known: Launch | undefined, receivedAt: number): number {
+  if (!known) return receivedAt;
+  const bySameClock = Date.parse(report.sentAt) + known.skewMs;
+  const ifAwake = known.seenAt + report.monotonicMs - known.monotonicMs;
+  const transit = receivedAt - bySameClock;
+  const wasSlow = transit > CLOCK_TOLERANCE_MS && transit <= LONGEST_TRANSIT_MS;
+  return wasSlow && bySameClock >= ifAwake - CLOCK_TOLERANCE_MS ? bySameClock : receivedAt;
 }
 
 /**
@@ -20,41 +33,54 @@ export interface ClockHistory {
 export class DeviceClock {
   /** What this request taught about each launch, to keep for the next. */
   readonly learned = new Map<string, Launch>();
-  #previousWriteAt: number;
+  /** The time of the write made just before the one being placed. */
+  #previousWriteAt = -Infinity;
+  #placing: { launchId: string; launch: Launch; earlierWriteAt: number } | undefined;
   readonly #firstSeenAt: number;
   readonly #skewNow: number = 0;
 
-  /** `resent` writes are older than the ones the server has, so those set no bound on them. */
   constructor(
     private readonly receivedAt: number,
     private readonly history: ClockHistory,
-    { report, resent }: { report?: Report | undefined; resent?: boolean | undefined },
+    report?: Report,
   ) {
-    const written = resent ? [] : history.launches.map(({ lastWriteAt }) => lastWriteAt ?? -Infinity);
-    this.#previousWriteAt = Math.max(...written);
     this.#firstSeenAt = Math.min(receivedAt, ...history.launches.map(({ seenAt }) => seenAt));
     if (!report) return;
-    const behind = receivedAt - Date.parse(report.sentAt);
+    const known = history.find(report.launchId);
+    const seenAt = trueSendingTime(report, known, receivedAt);
+    const behind = seenAt - Date.parse(report.sentAt);
     if (Math.abs(behind) > CLOCK_TOLERANCE_MS) this.#skewNow = behind;
-    this.learned.set(report.launchId, {
-      seenAt: receivedAt,
-      monotonicMs: report.monotonicMs,
-      skewMs: this.#skewNow,
-      lastWriteAt: history.find(report.launchId)?.lastWriteAt ?? null,
-    });
+    const sighting = { seenAt, monotonicMs: report.monotonicMs, skewMs: this.#skewNow };
+    this.learned.set(report.launchId, { ...NO_WRITES, ...known, ...sighting });
   }
 
-  trueTime(claimed: number, { launchId, monotonicMs }: Stamp): number {
+  trueTime(claimed: number, { launchId, launchNo, monotonicMs }: Stamp): number {
     if (launchId === undefined || monotonicMs === undefined) {
       return claimed > this.receivedAt + CLOCK_TOLERANCE_MS ? this.receivedAt : claimed;
     }
-    const launch =
-      this.learned.get(launchId) ?? this.history.find(launchId) ?? this.#guessLaunch(claimed, monotonicMs);
-    const at = this.#timeInLaunch(launch, claimed, monotonicMs);
-    this.#previousWriteAt = Math.max(this.#previousWriteAt, at);
-    launch.lastWriteAt = Math.max(launch.lastWriteAt ?? at, at);
-    this.learned.set(launchId, launch);
+    if (this.#placing?.launchId !== launchId) {
+      const earlierWriteAt = (this.#previousWriteAt = this.#lastWriteBefore(launchNo));
+      const launch =
+        this.learned.get(launchId) ?? this.history.find(launchId) ?? this.#guessLaunch(claimed, monotonicMs);
+      this.learned.set(launchId, Object.assign(launch, { launchNo }));
+      this.#placing = { launchId, launch, earlierWriteAt };
+    }
+    const { launch, earlierWriteAt } = this.#placing;
+    // A write that comes again, or after a Retry, is older than its launch's last, which sets no bound on it.
+    const isNewest = monotonicMs >= launch.lastWriteMonotonicMs;
+    this.#previousWriteAt = (isNewest ? launch.lastWriteAt : null) ?? earlierWriteAt;
+
+    // Even a millisecond out of order, a car scanned again after it was taken off would go uncounted.
+    const at = Math.max(this.#timeInLaunch(launch, claimed, monotonicMs), this.#previousWriteAt + 1);
+    if (isNewest) Object.assign(launch, { lastWriteAt: at, lastWriteMonotonicMs: monotonicMs });
     return at;
+  }
+
+  #lastWriteBefore(launchNo: number): number {
+    const earlier = [...this.history.launches, ...this.learned.values()].filter(
+      (launch) => launch.launchNo < launchNo,
+    );
+    return Math.max(...earlier.map(({ lastWriteAt }) => lastWriteAt ?? -Infinity));
   }
 
   #isPossible(at: number): boolean {
@@ -66,7 +92,7 @@ export class DeviceClock {
   #guessLaunch(claimed: number, monotonicMs: number): Launch {
     const lost = Number.isFinite(this.#previousWriteAt) ? this.#previousWriteAt + 1 : this.#firstSeenAt;
     const seenAt = [claimed + this.#skewNow, claimed].find((at) => this.#isPossible(at)) ?? lost;
-    return { seenAt, monotonicMs, skewMs: seenAt - claimed, lastWriteAt: null };
+    return { ...NO_WRITES, seenAt, monotonicMs, skewMs: seenAt - claimed };
   }
 
   #timeInLaunch(launch: Launch, claimed: number, monotonicMs: number): number {
@@ -83,8 +109,6 @@ export class DeviceClock {
     if (byWallClock === claimed) return claimed;
 
     const at = Math.max(byWallClock ?? ifAwake, this.receivedAt - LONGEST_OFFLINE_MS);
-    // Each request measures the skew a little differently, which must not reorder the device's writes.
-    const isOvertaking = at <= this.#previousWriteAt && this.#isPossible(at);
-    return Math.min(isOvertaking ? this.#previousWriteAt + 1 : at, this.receivedAt);
+    return Math.min(at, this.receivedAt);
   }
 }

@@ -100,12 +100,18 @@ function plan(entry: Entry, arrival: Arrival): Plan | Verdict {
     if ((book.photos.get(id) ?? author).userId !== author.userId) throw new Refusal('forbidden');
   }
   const planned = (KINDS[write.kind].plan as (entry: Entry) => Planned)(entry);
-  if (planned === 'duplicate') return DUPLICATE;
+  if (planned === 'duplicate') {
+    // It changes nothing now, but a copy that arrives late could undo what is done after it.
+    if (!KINDS[write.kind].creates) book.receipts.set(write.writeId, author.userId);
+    return DUPLICATE;
+  }
 
   const { place, begunAt = -Infinity } = planned;
   const stopped = stoppage(entry, place);
   const doubt =
-    doubtAboutAuthor(author, place.siteId) ?? (stopped && begunAt > stopped.at ? stopped.code : undefined);
+    doubtAboutAuthor(author, place.siteId) ??
+    planned.doubt ??
+    (stopped && begunAt > stopped.at ? stopped.code : undefined);
   if (doubt && arrival !== 'accepted') return hold(entry, place, doubt);
   if (stopped) write.flags.push('late');
   return planned;
@@ -113,7 +119,7 @@ function plan(entry: Entry, arrival: Arrival): Plan | Verdict {
 
 function verdictOnMissing(entry: Entry, arrival: Arrival, missingId: string): Verdict {
   const { book, author, write } = entry;
-  const parent = book.heldByRecord.get(missingId);
+  const parent = book.heldByRecord.get(missingId) ?? book.heldByWrite.get(missingId);
   const waitsOnHeld = parent !== undefined && everHadSite(author, parent.siteId);
   const isKept = arrival === 'resent' || (arrival === 'sent' && waitsOnHeld);
   const guessedSiteId = waitsOnHeld ? parent.siteId : (author.siteIds[0] ?? author.formerSiteIds[0]);

@@ -1,4 +1,4 @@
-import type { RefusedCode, Scan, StoredVoyage, WriteKind } from '@port-tally/domain';
+import type { HeldCode, RefusedCode, Scan, StoredVoyage, WriteKind } from '@port-tally/domain';
 import { toInstant } from '../../db/times';
 import type { TimedWrite } from '../../repositories/cargo/held-writes';
 import type { StoredShift } from '../../repositories/cargo/shifts';
@@ -28,6 +28,8 @@ export interface Plan {
   place: Place;
   /** When its shift began, which decides late against held. Left out, a close or lapse never holds it. */
   begunAt?: number;
+  /** A reason of its own to hold it. */
+  doubt?: HeldCode | undefined;
   apply(): void | Promise<void>;
 }
 
@@ -103,16 +105,18 @@ export function linkedVoyageId(entry: Entry<'ticket' | 'incident'>): string | un
   return line.voyageId;
 }
 
-/** Operators put right their own work until their shift ends. The rest takes a supervisor. */
-export function requireRightToAlter(
+/**
+ * Operators put right their own work until their shift ends. The rest takes a supervisor, except that a
+ * handheld may not have heard of the shift being closed elsewhere: that change waits for a manager.
+ */
+export function checkRightToAlter(
   { book, author, write }: Entry,
   record: { userId: string; shiftId: string | null },
-): void {
-  if (author.role !== 'operator') return;
+): Plan['doubt'] {
+  if (author.role !== 'operator') return undefined;
+  if (record.userId !== author.userId) throw new Refusal('needs_supervisor');
   const endedAt = book.shifts.get(record.shiftId)?.endedAt;
-  if (record.userId !== author.userId || (endedAt && Date.parse(endedAt) < write.at)) {
-    throw new Refusal('needs_supervisor');
-  }
+  return endedAt && Date.parse(endedAt) < write.at ? 'shift_closed' : undefined;
 }
 
 /** Answers a change that came too late to matter, and has the record pulled again as it stands. */

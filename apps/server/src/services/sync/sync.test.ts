@@ -266,7 +266,7 @@ describe('whose work a write may touch', () => {
 
     expect(
       await clerk.send(voiding(clerk, scans[0], 20), voiding(clerk, scans[1], 5), voiding(clerk, theirs, 20)),
-    ).toEqual(['accepted', 'refused:needs_supervisor', 'refused:needs_supervisor']);
+    ).toEqual(['accepted', 'held:shift_closed', 'refused:needs_supervisor']);
     expect(await supervisor.send(voiding(supervisor, scans[1], 5))).toEqual(['accepted']);
     expect((await quay.voyage()).talliedUnits).toBe(1);
   });

@@ -1,6 +1,8 @@
 import type { SyncReply, SyncRequest } from '@port-tally/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import { scopeOf, type ServerContext } from '../../context';
 import type { Scope } from '../../db/connection';
+import { heldWriteIdsOf } from '../../repositories/cargo/held-writes';
 import { findLaunches, launchHash } from '../../repositories/cargo/launches';
 import { recordDeviceContact } from '../../repositories/devices';
 import type { UserCaller } from '../access';
@@ -19,19 +21,29 @@ async function needsCommit(scope: Scope, { caller, writes, report }: Batch): Pro
   );
 }
 
+async function heldIfChanged(
+  scope: Scope,
+  { deviceId }: UserCaller,
+  count: SyncRequest['heldCount'],
+): Promise<SyncReply['held']> {
+  if (count === undefined) return undefined;
+  const writeIds = await heldWriteIdsOf(scope, deviceId);
+  return writeIds.length === count ? undefined : writeIds;
+}
+
 /** One round trip for both directions: stores the writes, then reads what changed. */
 export async function sync(
   context: ServerContext,
   caller: UserCaller,
   request: SyncRequest,
 ): Promise<SyncReply> {
-  const { report, resent, pull } = request;
+  const { report, resent, pull, epoch = context.installation.epoch } = request;
   const batch = {
     caller,
     report,
     resent,
     receivedAt: context.clock.now(),
-    writes: request.writes.map(readWrite),
+    writes: epoch === context.installation.epoch ? request.writes.map(readWrite) : [],
   };
   const scope = await scopeOf(context, caller);
 
@@ -44,6 +56,9 @@ export async function sync(
     epoch: context.installation.epoch,
     standing: await deviceStanding(scope, caller),
     erased: await erasedSince(context, scope, request.erasedSince),
+    wrongDate:
+      (report && Math.abs(Date.parse(report.sentAt) - batch.receivedAt) > millisecondsInDay) || undefined,
+    held: await heldIfChanged(scope, caller, request.heldCount),
     pulled: pull && (await pullChanges(context, scope, caller, pull)),
   };
 }

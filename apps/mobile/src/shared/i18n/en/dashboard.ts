@@ -62,7 +62,7 @@ export const dashboard = {
     resolved: '{{subject}} resolved',
   },
   held: {
-    title: 'Held work',
+    title: { waiting: 'Held work', declined: 'Declined work' },
     explanation: 'Stored, but not counted until you accept it.',
     records_one: '1 record',
     records_other: '{{count}} records',

@@ -45,6 +45,7 @@ export const queue = {
   },
   code: {
     voyage_closed: 'The voyage had been closed.',
+    shift_closed: 'The shift had already been closed.',
     licence_inactive: 'The site licence had lapsed.',
     account_disabled: 'The account had been disabled.',
     site_removed: 'Its author had been taken off this site.',

@@ -3,6 +3,7 @@ import {
   audit,
   begunAt,
   linkedVoyageId,
+  MissingRecord,
   named,
   namedVoyage,
   overtaken,
@@ -58,7 +59,12 @@ export function planIncidentClose(entry: Entry<'incident-close'>): Planned {
   const incident = named(entry, incidents, id);
   if (entry.author.role === 'operator') throw new Refusal('needs_supervisor');
   // Closing a hold would free the cargo with no PIN.
-  if (incident.category === 'hold' && incident.status === 'open') throw new Refusal('bad_witness');
+  if (incident.category === 'hold' && incident.status === 'open') {
+    const heldRelease = [...entry.book.heldByWrite.values()].find(
+      ({ write }) => write.kind === 'incident-release' && write.record.id === id,
+    );
+    throw heldRelease ? new MissingRecord(heldRelease.write.writeId) : new Refusal('bad_witness');
+  }
   if (incident.status === 'closed') return overtaken(entry, incidents, incident);
   return {
     place: incident,

@@ -6,7 +6,7 @@ import {
   begunAt,
   named,
   namedVoyage,
-  requireRightToAlter,
+  checkRightToAlter,
   shiftOf,
   stampOf,
   type Entry,
@@ -76,9 +76,10 @@ export function planScanDriver(entry: Entry<'scan-driver'>): Planned {
 export function planCorrection(entry: Entry<'correction'>): Planned {
   const { record } = entry.write;
   const scan = named(entry, entry.book.scans, record.scanId);
-  requireRightToAlter(entry, scan);
+  const doubt = checkRightToAlter(entry, scan);
   return {
     place: scan,
+    doubt,
     apply() {
       const seq = audit(entry, CORRECTION_EVENTS[record.action], scan, { correctionId: record.id });
       entry.book.corrections.put(

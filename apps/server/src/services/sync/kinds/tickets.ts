@@ -16,7 +16,7 @@ import {
   namedVoyage,
   overtaken,
   Refusal,
-  requireRightToAlter,
+  checkRightToAlter,
   shiftOf,
   stampOf,
   type Entry,
@@ -131,10 +131,11 @@ export function planTicketWitness(entry: Entry<'ticket-witness'>): Planned {
 export function planTicketVoid(entry: Entry<'ticket-void'>): Planned {
   const { book, author, write } = entry;
   const ticket = named(entry, book.tickets, write.record.id);
-  requireRightToAlter(entry, ticket);
+  const doubt = checkRightToAlter(entry, ticket);
   if (ticket.status === 'void') return 'duplicate';
   return {
     place: ticket,
+    doubt,
     apply() {
       const seq = audit(entry, 'ticket.voided', ticket);
       book.tickets.put({ ...ticket, status: 'void', voidReason: write.record.reason }, seq);

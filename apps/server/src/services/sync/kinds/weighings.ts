@@ -4,7 +4,7 @@ import {
   named,
   namedVoyage,
   overtaken,
-  requireRightToAlter,
+  checkRightToAlter,
   shiftOf,
   stampOf,
   type Entry,
@@ -32,10 +32,11 @@ export function planWeighingVoid(entry: Entry<'weighing-void'>): Planned {
   const { weighings } = entry.book;
   const { id, reason } = entry.write.record;
   const weighing = named(entry, weighings, id);
-  requireRightToAlter(entry, weighing);
+  const doubt = checkRightToAlter(entry, weighing);
   if (weighing.status !== 'open') return overtaken(entry, weighings, weighing);
   return {
     place: weighing,
+    doubt,
     apply: () =>
       weighings.put(
         { ...weighing, status: 'void', voidReason: reason },
