@@ -14,7 +14,7 @@ import { endSignIns } from '../repositories/tokens';
 import { findUser, readSecrets, saveUser, type User, type UserSecrets } from '../repositories/users';
 import type { AuditedScope } from '../services/audited';
 import { anonymiseDriver, recordDriverErasures } from '../services/erasure/drivers';
-import { anonymiseUser } from '../services/erasure/erase';
+import { anonymiseUser, recordUserErasure } from '../services/erasure/erase';
 import { fulfilRequests } from '../services/erasure/requests';
 
 type Replay = (tx: AuditedScope, entry: LedgerEntry) => Promise<void>;
@@ -37,7 +37,10 @@ const REPLAYS: Record<LedgerAction, Replay> = {
     // A driver added after the backup is not here, but a handheld will send them again.
     await recordDriverErasures(tx, [entityId], { erased_at: at, licence_digest: null });
   },
-  'user.erased': onAccount(anonymiseUser),
+  async 'user.erased'(tx, { entityId }) {
+    const user = await findUser(tx, entityId);
+    await (user ? anonymiseUser(tx, user) : recordUserErasure(tx, entityId));
+  },
   'deletion-request.fulfilled': async (tx, { entityId }) =>
     fulfilRequests(tx, await findRequests(tx, { id: entityId })),
   'user.updated': onAccount(async (tx, before, secrets, { detail }) => {

@@ -17,6 +17,14 @@ import { fulfilRequests } from './requests';
 /** Where names are kept. */
 export const PERSONAL_TABLES = ['users', 'drivers', 'held_writes', 'deletion_requests'] as const;
 
+/** Notes that the account is erased, which is how handhelds and the ledger come to know. */
+export function recordUserErasure(tx: AuditedScope, id: string): Promise<void> {
+  auditAccount(tx, 'user.erased', id);
+  return saveErasures(tx, [
+    { seq: tx.nextSeq(), kind: 'user', person_id: id, erased_at: tx.now, licence_digest: null },
+  ]);
+}
+
 /** The account stays, nameless and shut, so that its work keeps an author. Work still on a handheld is held. */
 export async function anonymiseUser(tx: AuditedScope, user: User): Promise<void> {
   // No username may hold a slash, so this one can never be taken.
@@ -24,10 +32,7 @@ export async function anonymiseUser(tx: AuditedScope, user: User): Promise<void>
   const rights = { disabled: true, isAdmin: false, siteIds: [] };
   await saveUser(tx, { ...user, ...names, ...rights }, { passwordHash: '', pinHash: null });
   await endSignIns(tx, 'user_id', user.id);
-  auditAccount(tx, 'user.erased', user.id);
-  await saveErasures(tx, [
-    { seq: tx.nextSeq(), kind: 'user', person_id: user.id, erased_at: tx.now, licence_digest: null },
-  ]);
+  await recordUserErasure(tx, user.id);
   await fulfilRequests(tx, await findRequests(tx, { kind: 'user', userId: user.id }));
 }
 
