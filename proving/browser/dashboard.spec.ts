@@ -100,26 +100,31 @@ test('an exception is resolved with a note, which a failed save keeps', async ({
   expect(body.items).toMatchObject([{ ticket: { id: ticketId }, resolution: { note: 'New tipper body' } }]);
 });
 
-for (const [verdict, talliedUnits] of [
-  ['Accept', 1],
-  ['Decline', 0],
-]) {
-  test(`${verdict} on held work leaves the tally at ${talliedUnits}`, async ({ terminal, clerk, page }) => {
-    const voyage = await terminal.openVoyage();
-    await terminal.manager.post(`/voyages/${voyage.id}/close`, {});
-    const shift = await workShift(terminal, voyage, { startedAt: Date.now() + 1 });
-    shift.scanCar(1);
-    await expect(shift.send()).rejects.toThrow('held');
-    await openDesk(clerk);
+test('held work counts only once it is accepted, also after being declined', async ({
+  terminal,
+  clerk,
+  page,
+}) => {
+  const voyage = await terminal.openVoyage();
+  const tallied = async () => (await terminal.manager.get(`/voyages/${voyage.id}`)).body.talliedUnits;
+  await terminal.manager.post(`/voyages/${voyage.id}/close`, {});
+  const shift = await workShift(terminal, voyage, { startedAt: Date.now() + 1 });
+  shift.scanCar(1);
+  await expect(shift.send()).rejects.toThrow('held');
+  await openDesk(clerk);
 
-    await expect(region(page, 'Held work')).toContainText('The voyage was closed');
+  for (const [card, verdict, cars] of [
+    ['Held work', 'Decline', 0],
+    ['Declined work', 'Accept', 1],
+  ]) {
+    await expect(region(page, card)).toContainText('The voyage was closed');
     await clerk.press('Review');
     await expect(clerk.dialog).toContainText(vinNumbered(1));
     await clerk.press(verdict);
-    await expect(region(page, 'Held work')).toBeHidden();
-    expect((await terminal.manager.get(`/voyages/${voyage.id}`)).body).toMatchObject({ talliedUnits });
-  });
-}
+    await expect(region(page, card)).toBeHidden();
+    expect(await tallied()).toBe(cars);
+  }
+});
 
 test("the site filter narrows every card, and another site's work is read-only", async ({
   terminal,
@@ -167,6 +172,10 @@ test('figures stay on screen and are called stale while the server or the networ
   await expect(clerk.text(/These figures are stale/)).toBeVisible();
   await clerk.setOffline(false);
   await expect(clerk.text(/These figures are stale/)).toBeHidden();
+
+  // A request that is never answered.
+  await clerk.page.route(/\/dashboard/, () => undefined);
+  await expect(clerk.text(/^Stale$/)).toBeVisible();
 });
 
 test('the feed polls from its cursor, and nothing polls while the tab is hidden', async ({ clerk, page }) => {

@@ -38,15 +38,15 @@ export function FigureTile({ label, value, note, icon, tone, onPress, compact }:
     </Card>
   ) : (
     <Card {...card} gap={4} style={styles.full}>
-      <Row gap={8} align="flex-start">
-        <Text step="label" ink="second" grow>
-          {label}
+      <Text step="label" ink="second">
+        {label}
+      </Text>
+      <Row gap={8}>
+        <Text step="display" ink={tone} grow>
+          {figure}
         </Text>
         {mark}
       </Row>
-      <Text step="display" ink={tone}>
-        {figure}
-      </Text>
       {Boolean(note) && (
         <Text step="caption" ink="second">
           {note}

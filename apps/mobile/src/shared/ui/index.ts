@@ -2,6 +2,7 @@ export { Banner } from './Banner';
 export { Button, type ButtonProps, IconButton } from './Button';
 export { ButtonPair, type ButtonPairProps } from './ButtonPair';
 export { Card, SectionTitle, SummaryCard } from './Card';
+export { useCardSlices } from './card-slices';
 export { Chip } from './Chip';
 export { ChoiceChips, MultiChoiceChips } from './ChoiceChips';
 export { ConfirmDialog, Dialog, DialogHost } from './Dialog';

@@ -5,6 +5,7 @@ import {
   type HeldOutcome,
   heldOutcomeSchema,
   type HeldWork,
+  type HeldWorkQuery,
   heldWorkSchema,
   type Page,
   pageOf,
@@ -21,8 +22,13 @@ export function useDashboard(siteId: string | undefined): UseQueryResult<Dashboa
 }
 
 /** The oldest page. The next one takes its place as these are decided. */
-export function useHeldWork(siteId: string | undefined): UseQueryResult<Page<HeldWork>> {
-  return useServerRead({ path: '/held-work', query: { siteId }, reply: heldPageSchema, live: true });
+export function useHeldWork(query: Pick<HeldWorkQuery, 'siteId' | 'status'>): UseQueryResult<Page<HeldWork>> {
+  return useServerRead({
+    path: '/held-work',
+    query,
+    reply: heldPageSchema,
+    live: query.status === 'waiting',
+  });
 }
 
 export async function resolveException(json: Resolution): Promise<void> {

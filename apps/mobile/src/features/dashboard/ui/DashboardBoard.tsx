@@ -26,7 +26,7 @@ export function DashboardBoard({
       <OpenVoyages voyages={dashboard.voyages} />
       <Row wrap align="flex-start" gap={gap} style={styles.columns}>
         <Column gap={gap} style={styles.half}>
-          {dashboard.counts.heldWrites > 0 && <HeldWorkCard />}
+          {dashboard.counts.heldWrites > 0 && <HeldWorkCard status="waiting" />}
           <ExceptionsCard dashboard={dashboard} />
           <ThroughputCard hourly={dashboard.hourly} />
         </Column>
@@ -35,6 +35,7 @@ export function DashboardBoard({
         </Column>
       </Row>
       <OperatorTable operators={dashboard.operators} asOf={dashboard.asOf} />
+      <HeldWorkCard status="declined" />
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { HeldWork } from '@port-tally/domain';
+import type { HeldWork, HeldWorkQuery } from '@port-tally/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
@@ -10,15 +10,18 @@ import { HeldWorkDialog } from './HeldWorkDialog';
 
 const GROUPS_SHOWN = 4;
 
-export function HeldWorkCard(): ReactNode {
+/** Declined work is listed too, so that a wrong decision can be taken back. */
+export function HeldWorkCard({ status }: Pick<HeldWorkQuery, 'status'>): ReactNode {
   const { t } = useTranslation('dashboard', { keyPrefix: 'held' });
   const { siteId, mayChange } = useDeskSites();
-  const held = useHeldWork(siteId);
+  const held = useHeldWork({ siteId, status });
+  const waiting = status === 'waiting';
   const [reviewing, setReviewing] = useState<HeldWork | null>(null);
   const { shown, pager } = usePager(held.data?.items ?? [], GROUPS_SHOWN);
 
+  if (!waiting && shown.length === 0) return null;
   return (
-    <Card title={t('title')} tone="waiting">
+    <Card title={t(`title.${status}`)} tone={waiting ? 'waiting' : undefined}>
       {!held.data && <Unread read={held} />}
       {shown.map((work) => (
         <Row key={work.writes[0]?.writeId} role="group" aria-label={work.userName}>
@@ -31,11 +34,19 @@ export function HeldWorkCard(): ReactNode {
               {whatIsHeld(work)}
             </Text>
           </Column>
-          {mayChange(work.siteId) && <Button label={t('review')} onPress={() => setReviewing(work)} />}
+          {mayChange(work.siteId) && (
+            <Button
+              kind={waiting ? 'main' : 'outlined'}
+              label={t('review')}
+              onPress={() => setReviewing(work)}
+            />
+          )}
         </Row>
       ))}
       {pager}
-      {reviewing && <HeldWorkDialog work={reviewing} onClose={() => setReviewing(null)} />}
+      {reviewing && (
+        <HeldWorkDialog work={reviewing} mayDecline={waiting} onClose={() => setReviewing(null)} />
+      )}
     </Card>
   );
 }

@@ -11,7 +11,13 @@ import { nameOfWrite, whatIsHeld, whyHeld } from '../model/held-words';
 
 const WRITES_SHOWN = 8;
 
-export function HeldWorkDialog({ work, onClose }: { work: HeldWork; onClose: () => void }): ReactNode {
+interface HeldWorkDialogProps {
+  work: HeldWork;
+  mayDecline: boolean;
+  onClose: () => void;
+}
+
+export function HeldWorkDialog({ work, mayDecline, onClose }: HeldWorkDialogProps): ReactNode {
   const { t } = useTranslation('dashboard', { keyPrefix: 'held' });
   const timeZone = useDeskSites().zoneOf(work.siteId);
   const { shown, pager } = usePager(work.writes, WRITES_SHOWN);
@@ -36,7 +42,7 @@ export function HeldWorkDialog({ work, onClose }: { work: HeldWork; onClose: () 
       onDismiss={onClose}
       footer={<ChangeFailure failure={decision.error} />}
       action={buttonFor('accept')}
-      secondAction={buttonFor('decline')}
+      secondAction={mayDecline ? buttonFor('decline') : undefined}
     >
       <Banner tone="waiting" text={whyHeld(work)} detail={t('explanation')} />
       <Text step="label" ink="second">

@@ -39,26 +39,22 @@ export function useVoyage(voyageId: string): UseQueryResult<VoyageDetail> {
   return useServerRead({ path: pathOf(voyageId), reply: voyageDetailSchema, live: true });
 }
 
-export function useCargoList({ id, status }: Voyage, list: CargoListKind): ServerList<CargoList> {
+export function useCargoList({ id }: Voyage, list: CargoListKind): ServerList<CargoList> {
   return useServerList({
     path: `${pathOf(id)}/cargo`,
     query: { list },
     reply: cargoListSchema,
-    live: status === 'open',
+    live: true,
   });
 }
 
-export function useLines(
-  { id, status }: Voyage,
-  search: string,
-  enabled: boolean,
-): ServerList<Page<ManifestLine>> {
+export function useLines({ id }: Voyage, search: string, enabled: boolean): ServerList<Page<ManifestLine>> {
   const query = { voyageId: id, search: search || undefined };
   return useServerList({
     path: '/manifest-lines',
     query,
     reply: linePageSchema,
-    live: status === 'open',
+    live: true,
     enabled,
   });
 }

@@ -1,10 +1,11 @@
 import { space } from '@port-tally/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCardSlices } from '../card-slices';
 import { Rule } from '../Layout';
 import { usePager } from '../use-pager';
 import { useWidth } from '../use-width';
-import { type TableProps, TableTop, useSlices } from './TableFrame';
+import { type TableProps, TableTop } from './TableFrame';
 import { mustStack, TableRow } from './TableRow';
 
 /** A table that shares a scrolling screen with other cards, and so shows a few rows at a time. */
@@ -12,7 +13,7 @@ export function PagedTable<Item>({
   pageSize = 10,
   ...table
 }: TableProps<Item> & { pageSize?: number }): ReactNode {
-  const slices = useSlices();
+  const slices = useCardSlices();
   const { width, onLayout } = useWidth();
   const stacked = mustStack(table.columns, width);
   const { shown, pager } = usePager(table.items, pageSize);

@@ -2,9 +2,10 @@ import { space } from '@port-tally/tokens';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCardSlices } from '../card-slices';
 import { Column } from '../Layout';
 import { useWidth } from '../use-width';
-import { type TableProps, TableTop, useSlices } from './TableFrame';
+import { type TableProps, TableTop } from './TableFrame';
 import { mustStack, TableRow } from './TableRow';
 
 export interface TableCardProps<Item> extends TableProps<Item> {
@@ -17,7 +18,7 @@ export interface TableCardProps<Item> extends TableProps<Item> {
 
 /** A table of any length. It is the screen's scroller, so it goes in a frame with `scroll={false}`. */
 export function TableCard<Item>({ above, footer, onEndReached, ...table }: TableCardProps<Item>): ReactNode {
-  const slices = useSlices();
+  const slices = useCardSlices();
   const { width, onLayout } = useWidth();
   const stacked = mustStack(table.columns, width);
   return (

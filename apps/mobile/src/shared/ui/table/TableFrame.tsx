@@ -1,8 +1,7 @@
-import { radius, space, stroke } from '@port-tally/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { styleHook } from '../../theme';
 import { SectionTitle } from '../Card';
+import { useCardSlices } from '../card-slices';
 import { type TableColumn, TableHead } from './TableRow';
 
 export interface TableProps<Item> {
@@ -16,35 +15,8 @@ export interface TableProps<Item> {
   empty: ReactNode;
 }
 
-/** The card is drawn in three slices, so that a virtualised list can put rows between them. */
-export const useSlices = styleHook(({ colours }) => {
-  const sides = {
-    backgroundColor: colours.card,
-    borderColor: colours.cardOutline,
-    borderLeftWidth: stroke.card,
-    borderRightWidth: stroke.card,
-  };
-  return {
-    top: {
-      ...sides,
-      borderTopWidth: stroke.card,
-      borderTopLeftRadius: radius.card,
-      borderTopRightRadius: radius.card,
-    },
-    title: { padding: space[16] },
-    middle: sides,
-    bottom: {
-      ...sides,
-      minHeight: radius.card,
-      borderBottomWidth: stroke.card,
-      borderBottomLeftRadius: radius.card,
-      borderBottomRightRadius: radius.card,
-    },
-  };
-});
-
 export function TableTop<Item>({ table, stacked }: { table: TableProps<Item>; stacked: boolean }): ReactNode {
-  const slices = useSlices();
+  const slices = useCardSlices();
   return (
     <View style={slices.top}>
       <View style={slices.title}>
