@@ -3,7 +3,8 @@ import type { Clerk } from './clerk';
 
 /** Signs a manager in, and walks to a section of Admin. Needs a desk-wide window. */
 export async function openAdmin(manager: Clerk, section: string | RegExp, login = 'admin'): Promise<void> {
-  await manager.trySignIn(login);
+  await manager.signIn(login);
+  await manager.press('Open dashboard');
   await manager.page.getByRole('link', { name: 'Admin' }).click();
   await manager.choose(section);
 }
