@@ -123,3 +123,64 @@ test('on a full disk there is no success beep, and the scan can be saved once th
   expect(clerk.beeps).toEqual(['error', 'success']);
   expect((await terminal.recordsOf(voyage)).scans).toMatchObject([{ value: vin(1) }]);
 });
+
+test('after five minutes of 503s a scan shows as failed, with its own Retry', async ({
+  clerk,
+  terminal,
+  page,
+}) => {
+  await page.clock.install();
+  await terminal.force(503);
+  await page.reload();
+  await clerk.button('Scan').waitFor();
+  await clerk.tally(vin(1));
+  await clerk.press('Save');
+  await clerk.press('Queue: 1');
+  const item = page.getByRole('region', { name: `Scan · ${vin(1)}` });
+  await expect
+    .poll(() => page.clock.fastForward(20_000).then(() => item.textContent()), { intervals: [100] })
+    .toContain('Failed');
+
+  const retried = page.waitForRequest(/\/sync$/);
+  await item.getByRole('button', { name: 'Retry' }).click();
+  await retried;
+  await terminal.force(null);
+  await page.clock.fastForward('05:00');
+  await expect(clerk.text('Everything is synced')).toBeVisible();
+});
+
+test('a clock too wrong for a secure connection is named, and tallying goes on', async ({ clerk, page }) => {
+  await page.route(/\/(sync|auth\/refresh)$/, (call) => call.abort());
+  await page.clock.setSystemTime(0);
+  await page.reload();
+  await clerk.button('Scan').waitFor();
+  await clerk.tally(vin(1));
+  await expect(clerk.text('Set the clock')).toBeVisible();
+});
+
+test('with its key gone the app says so, and with the key back the work is all there', async ({
+  clerk,
+  terminal,
+  page,
+}) => {
+  const renameSecret = (names) =>
+    page.evaluate(async ([from, to]) => {
+      const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const secrets = (await done(indexedDB.open('port-tally-secrets')))
+        .transaction('entries', 'readwrite')
+        .objectStore('entries');
+      secrets.put(await done(secrets.get(from)), to);
+      secrets.delete(from);
+      await new Promise((resolve) => (secrets.transaction.oncomplete = resolve));
+    }, names);
+  await terminal.force(503);
+  await clerk.tally(vin(1));
+  await renameSecret(['device-keys', 'mislaid']);
+  await clerk.open('/');
+  await expect(clerk.text('The key to this device’s tally is missing')).toBeVisible();
+  expect(await clerk.pullTrigger(vin(2))).toBe('error');
+
+  await renameSecret(['mislaid', 'device-keys']);
+  await clerk.press('Retry');
+  await expect(clerk.button(new RegExp(vin(1)))).toContainText('Queued');
+});

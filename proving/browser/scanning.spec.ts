@@ -22,7 +22,7 @@ test.describe('tallying cars', () => {
     await clerk.tally(vin(2));
     expect(clerk.beeps).toEqual(['success']);
     expect(clerk.vibrations).toHaveLength(1);
-    await expect(clerk.text('1 of 12 cars')).toBeVisible();
+    await expect(clerk.text('1 of 1 car')).toBeVisible();
     await expect(clerk.text('Synced')).toBeVisible();
 
     const [, line] = await linesOf(terminal.manager, voyage);

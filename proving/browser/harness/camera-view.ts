@@ -1,5 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import bwip from 'bwip-js';
+import bwip from 'bwip-js/node';
 
 const WIDTH = 1280;
 const HEIGHT = 720;

@@ -4,7 +4,7 @@ import type { Senses } from './senses';
 import type { Terminal } from './terminal';
 
 /** Types as a keyboard-wedge scanner does. The keys share one time, so a busy machine cannot make them look human. */
-export async function typeAsWedge(keys: CDPSession, text: string): Promise<void> {
+async function typeAsWedge(keys: CDPSession, text: string): Promise<void> {
   const timestamp = Date.now() / 1000;
   const strokes = [...text].flatMap((character) => {
     const key = /[\n\r]/.test(character) ? { key: 'Enter', text: '\r' } : { key: character, text: character };

@@ -3,6 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BarcodeCamera } from '@/shared/device/camera';
+import { clock } from '@/shared/device/clock';
 import type { ScannedCode } from '@/shared/device/scanner';
 import { StatusBadge } from '@/shared/ui';
 import { CameraPane } from './CameraPane';
@@ -17,12 +18,12 @@ export function LabelReader({ onScan }: { onScan: (code: ScannedCode) => void })
   const [lingering, setLingering] = useState(false);
 
   function start(): void {
-    startedAt.current = performance.now();
+    startedAt.current = clock.monotonic();
     setLingering(false);
   }
   function read(code: ScannedCode): void {
     const stillInView =
-      code.text === lastRead.current && performance.now() - startedAt.current < STILL_IN_VIEW_MS;
+      code.text === lastRead.current && clock.monotonic() - startedAt.current < STILL_IN_VIEW_MS;
     lastRead.current = code.text;
     setLingering(stillInView);
     if (!stillInView) onScan(code);

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { lineCode } from '@/entities/stored-voyage';
 import { formatCount } from '@/shared/lib/format';
 import { Card, Column, ProgressBar, Row, StatusBadge, Text } from '@/shared/ui';
-import { amountText, isCountedLine } from './cargo-words';
+import { isCountedLine, progressText } from './cargo-words';
 import { ScanCode } from './ScanParts';
 
-export function LineProgress({ measure, tallied, expected, remaining, overBy }: Progress): ReactNode {
+export function LineProgress(progress: Progress): ReactNode {
   const { t } = useTranslation('tally');
-  const count = t('talliedOf', { tallied: formatCount(tallied), amount: amountText(measure, expected) });
+  const { tallied, expected, remaining, overBy } = progress;
+  const count = progressText(progress);
   return (
     <Column gap={4}>
       <Row justify="space-between" gap={8} wrap>

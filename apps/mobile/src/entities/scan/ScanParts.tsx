@@ -26,9 +26,9 @@ export const STANDING_LOOKS = {
   uncounted: { tone: 'warning', icon: 'warning' },
 } as const;
 
-export function standingOf({ voided, syncState, unmanifested }: ScanView): keyof typeof STANDING_LOOKS {
+export function standingOf({ voided, syncState, unmanifested, line }: ScanView): keyof typeof STANDING_LOOKS {
   if (voided) return 'voided';
-  if (syncState === 'refused' || syncState === 'held') return 'uncounted';
+  if (syncState === 'refused' || syncState === 'held' || line?.cargoType === 'bulk') return 'uncounted';
   return unmanifested ? 'unmanifested' : 'tallied';
 }
 

@@ -1,4 +1,4 @@
-import type { LinePlan, Measure } from '@port-tally/domain';
+import type { LinePlan, Measure, Progress } from '@port-tally/domain';
 import type { ScanView } from '@port-tally/sync';
 import { i18n } from '@/shared/i18n';
 import { formatCount, joinFacts } from '@/shared/lib/format';
@@ -9,7 +9,12 @@ export function amountText(measure: Measure, amount: number): string {
   return i18n.t(`tally:amount.${measure}`, { count: amount, amount: formatCount(amount) });
 }
 
-export function lineName(line: LinePlan): string {
+/** "12 of 3,000 cars" */
+export function progressText({ measure, tallied, expected }: Progress): string {
+  return i18n.t('tally:talliedOf', { tallied: formatCount(tallied), amount: amountText(measure, expected) });
+}
+
+function lineName(line: LinePlan): string {
   return line.description || i18n.t('tally:line.number', { lineNo: line.lineNo });
 }
 

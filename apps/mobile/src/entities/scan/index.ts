@@ -1,6 +1,13 @@
-export { amountText, isCountedCargo, isCountedLine, scanCaption, scanLabel } from './cargo-words';
+export {
+  amountText,
+  isCountedCargo,
+  isCountedLine,
+  progressText,
+  scanCaption,
+  scanLabel,
+} from './cargo-words';
 export { EntryDialog } from './EntryDialog';
-export { LineCard, LineSummary } from './LineCard';
+export { LineCard, LineProgress, LineSummary } from './LineCard';
 export { LineMatches, LineSearchField } from './LineSearch';
 export { openScanDetail } from './open-scan-detail';
 export { ScanCard } from './ScanCard';

@@ -3,22 +3,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QUAY_ROLES, useSignedIn } from '@/entities/session';
 import { QueueButton } from '@/features/queue';
-import { LastHandoverCard, OpenShiftCard, shiftAction, useShiftChoice, VoyageChoice } from '@/features/shift';
-import { Banner, type ButtonProps, IconButton } from '@/shared/ui';
+import {
+  LastHandoverCard,
+  OpenShiftCard,
+  shiftAction,
+  StaleChoiceBanner,
+  useShiftChoice,
+  VoyageChoice,
+} from '@/features/shift';
+import { type ButtonProps, IconButton } from '@/shared/ui';
 import { ScreenFrame } from '@/widgets/screen-frame';
 
 export function SiteAndShiftPage(): ReactNode {
-  const { t } = useTranslation(['shift', 'settings', 'common']);
+  const { t } = useTranslation(['shift', 'settings']);
   const { user } = useSignedIn();
   const choice = useShiftChoice();
-  const { openShift, site, refresh } = choice;
+  const { openShift, site } = choice;
   const onQuay = QUAY_ROLES.includes(user.role);
   const toDashboard: ButtonProps = {
     label: t('dashboard'),
     icon: 'grid',
     onPress: () => router.dismissTo('/desk'),
   };
-  const retry = { label: t('common:retry'), onPress: refresh.refetch };
 
   return (
     <ScreenFrame
@@ -31,12 +37,7 @@ export function SiteAndShiftPage(): ReactNode {
           onPress={() => router.navigate('/settings')}
         />
       }
-      banner={
-        refresh.isError &&
-        site?.known && (
-          <Banner flush tone="waiting" icon="cloud-offline" text={t('fromDevice')} action={retry} />
-        )
-      }
+      banner={<StaleChoiceBanner {...choice} />}
       action={onQuay ? shiftAction(choice) : toDashboard}
     >
       {openShift && <OpenShiftCard {...openShift} />}

@@ -43,7 +43,7 @@ function KnownScan({ scan }: { scan: ScanDetail }): ReactNode {
       <ScanPhotos scan={scan} taking={taking} />
       <PositionButton scan={scan} />
       <Button kind="outlined" icon="warning-outline" label={t('detail.incident')} onPress={logIncident} />
-      <CorrectionButtons scan={scan} />
+      <CorrectionButtons key={scan.id} scan={scan} />
       <CorrectionHistory scan={scan} />
       <ScanFacts scan={scan} />
     </QuayFrame>

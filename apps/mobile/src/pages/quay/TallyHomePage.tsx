@@ -1,15 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { openScanDetail, ScanCard } from '@/entities/scan';
 import { useShift, voyageCaption } from '@/entities/shift';
 import { PositionBar, useTrigger } from '@/features/scanning';
 import { handheld, toastFailure, useLiveOnScreen } from '@/shared/api';
 import { scannerSource } from '@/shared/device/scanner';
 import { useTheme, useThemeChoice } from '@/shared/theme';
-import { Card, EmptyNotice, IconButton } from '@/shared/ui';
+import { Card, Column, EmptyNotice, IconButton } from '@/shared/ui';
 import { CardList, QuayFrame } from '@/widgets/quay-frame';
 import { StatusStrip, TallyBoard } from '@/widgets/tally-board';
+
+/** On a shorter screen the status strip scrolls away, to leave room for the scans. */
+const PINNED_STRIP_FROM = 640;
 
 function HeaderButtons(): ReactNode {
   const { t } = useTranslation('settings');
@@ -31,13 +35,14 @@ export function TallyHomePage(): ReactNode {
   const { t } = useTranslation('tally');
   const { voyage, site } = useShift();
   const scans = useLiveOnScreen(handheld.scanning.scans);
+  const roomy = useWindowDimensions().height >= PINNED_STRIP_FROM;
   useTrigger();
   return (
     <QuayFrame
       title={voyage.vesselName}
       subtitle={voyageCaption(voyage)}
       right={<HeaderButtons />}
-      banner={<StatusStrip />}
+      banner={roomy && <StatusStrip pinned />}
       scroll={false}
       footer={
         <PositionBar
@@ -46,7 +51,12 @@ export function TallyHomePage(): ReactNode {
       }
     >
       <CardList
-        above={<TallyBoard scanCount={scans.length} />}
+        above={
+          <Column>
+            {!roomy && <StatusStrip />}
+            <TallyBoard scanCount={scans.length} />
+          </Column>
+        }
         items={scans}
         card={(scan) => <ScanCard scan={scan} timeZone={site.timezone} onPress={openScanDetail} />}
         empty={

@@ -22,10 +22,12 @@ function Asked({
     children: more > 0 && <StatusBadge tone="waiting" label={t('prompt.more', { count: more })} />,
   };
   if (prompt.kind !== 'driver-name' && prompt.kind !== 'unreadable-licence') {
+    // With no key, the next question keeps these buttons, whose guard stops a bounce from answering it too.
     return <CargoQuestion {...shared} prompt={prompt} timeZone={timeZone} onAnswer={answer} />;
   }
   return (
     <DriverDialog
+      key={question.id}
       {...shared}
       occasion={prompt.kind}
       licenceIdHash={prompt.kind === 'driver-name' ? prompt.licenceIdHash : undefined}
@@ -41,9 +43,6 @@ export function ScanQuestions(): ReactNode {
   const shiftId = current?.shift.id;
   useEffect(() => scanLoop.dismissAll, [shiftId]);
   return (
-    current &&
-    question && (
-      <Asked key={question.id} question={question} more={rest.length} timeZone={current.site.timezone} />
-    )
+    current && question && <Asked question={question} more={rest.length} timeZone={current.site.timezone} />
   );
 }

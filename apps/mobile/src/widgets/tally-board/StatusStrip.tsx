@@ -9,7 +9,7 @@ import { handheld, useLiveOnScreen } from '@/shared/api';
 import { scannerSource } from '@/shared/device/scanner';
 import { formatCount } from '@/shared/lib/format';
 import { styleHook } from '@/shared/theme';
-import { Icon, type IconName, Row, Text } from '@/shared/ui';
+import { Icon, type IconName, Row, Text, useGutter } from '@/shared/ui';
 
 const LINK_LOOKS = {
   online: { icon: 'wifi', tone: 'done' },
@@ -48,14 +48,15 @@ function Fact({
   );
 }
 
-export function StatusStrip(): ReactNode {
+export function StatusStrip({ pinned }: { pinned?: boolean }): ReactNode {
   const { t } = useTranslation(['tally', 'queue']);
   const styles = useStyles();
+  const paddingHorizontal = useGutter();
   const queue = useLiveOnScreen(handheld.queue.status);
   const power = powerFacts(useLiveOnScreen(handheld.power), useShift().site.timezone);
   const link = linkOf(queue);
   return (
-    <View role="group" aria-label={t('status')} style={styles.strip}>
+    <View role="group" aria-label={t('status')} style={pinned && [styles.pinned, { paddingHorizontal }]}>
       <Row wrap gap={4} justify="space-between" style={styles.facts}>
         <Fact {...LINK_LOOKS[link]} text={t(`queue:link.${link}`)} />
         <Fact
@@ -73,9 +74,8 @@ export function StatusStrip(): ReactNode {
 }
 
 const useStyles = styleHook(({ colours }) => ({
-  strip: {
+  pinned: {
     alignItems: 'center',
-    paddingHorizontal: space[12],
     paddingVertical: space[8],
     backgroundColor: colours.inset,
     borderBottomColor: colours.cardOutline,

@@ -143,7 +143,7 @@ export function CargoQuestion({ prompt, ...asking }: Asking<CargoPrompt>): React
     case 'hold':
       return <Hold {...asking} prompt={prompt} />;
     case 'choose-line':
-      return <ChooseLine {...asking} prompt={prompt} />;
+      return <ChooseLine key={prompt.pending.id} {...asking} prompt={prompt} />;
     case 'failed':
       return (
         <ConfirmDialog

@@ -6,7 +6,7 @@ import { PositionButton } from './PositionButton';
 /** Pins the position beside a screen's main action, since a stale one spoils every scan after it. */
 export function PositionBar({ action }: { action: ButtonProps | null }): ReactNode {
   return (
-    <Row wrap>
+    <Row>
       <View style={styles.position}>
         <PositionButton />
       </View>
@@ -20,6 +20,6 @@ export function PositionBar({ action }: { action: ButtonProps | null }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  position: { flexGrow: 1, maxWidth: '100%' },
-  action: { flexGrow: 3, maxWidth: '100%' },
+  position: { flexGrow: 1, flexShrink: 1, minWidth: 112 },
+  action: { flexGrow: 3, flexShrink: 1, minWidth: 120 },
 });

@@ -1,16 +1,33 @@
-import type { ScanDetail } from '@port-tally/sync';
+import type { LineView, ScanDetail } from '@port-tally/sync';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { scanCaption, ScanCode, STANDING_LOOKS, standingOf, SyncBadge } from '@/entities/scan';
+import {
+  isCountedLine,
+  LineProgress,
+  progressText,
+  scanCaption,
+  ScanCode,
+  STANDING_LOOKS,
+  standingOf,
+  SyncBadge,
+} from '@/entities/scan';
 import { useShift } from '@/entities/shift';
+import { handheld, useLiveOnScreen } from '@/shared/api';
 import { formatClock, joinFacts } from '@/shared/lib/format';
 import { Banner, Card, FactRows, Icon, Row, Text } from '@/shared/ui';
+
+/** The scan's line with its count, read again whenever the voyage's tally moves. */
+function useLineOf({ line }: ScanDetail): LineView | null {
+  useLiveOnScreen(handheld.scanning.tally);
+  return line && handheld.scanning.line(line.id);
+}
 
 /** What a glance must tell: did it count, and which cargo was it. */
 export function ScanVerdict({ scan }: { scan: ScanDetail }): ReactNode {
   const { t } = useTranslation(['scanning', 'tally']);
   const standing = standingOf(scan);
   const { tone, icon } = STANDING_LOOKS[standing];
+  const line = useLineOf(scan);
   const caption = scanCaption(scan);
   return (
     <>
@@ -26,8 +43,9 @@ export function ScanVerdict({ scan }: { scan: ScanDetail }): ReactNode {
         </Row>
         <ScanCode scan={scan} />
         {Boolean(caption) && <Text step="heading">{caption}</Text>}
+        {line && isCountedLine(line) && <LineProgress {...line.progress} />}
       </Card>
-      {scan.line?.withdrawn && <Banner tone="warning" text={t('detail.withdrawn')} />}
+      {line?.withdrawn && <Banner tone="warning" text={t('detail.withdrawn')} />}
       {scan.incidents.map(({ id, category, status, note }) => (
         <Banner
           key={id}
@@ -46,17 +64,19 @@ export function CheckDigitWarning(): ReactNode {
   return <Banner tone="warning" text={t('prompt.checkDigit')} detail={t('prompt.checkDigitHint')} />;
 }
 
-export function ScanFacts({ scan: { line, entry, capturedAt } }: { scan: ScanDetail }): ReactNode {
+export function ScanFacts({ scan }: { scan: ScanDetail }): ReactNode {
   const { t } = useTranslation('scanning');
   const { timezone } = useShift().site;
+  const line = useLineOf(scan);
   return (
     <Card>
       <FactRows
         rows={[
-          { label: t('detail.time'), value: formatClock(capturedAt, timezone) },
+          { label: t('detail.time'), value: formatClock(scan.capturedAt, timezone) },
           line && { label: t('detail.line'), value: line.lineNo },
+          line && { label: t('detail.lineCount'), value: progressText(line.progress) },
           line?.billOfLading ? { label: t('detail.billOfLading'), value: line.billOfLading } : null,
-          { label: t('detail.entered'), value: t(`detail.entry.${entry}`) },
+          { label: t('detail.entered'), value: t(`detail.entry.${scan.entry}`) },
         ]}
       />
     </Card>

@@ -2,7 +2,7 @@ import type { ShiftView } from '@port-tally/sync';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatWhen } from '@/shared/lib/format';
+import { formatWhen, joinFacts } from '@/shared/lib/format';
 import { Card, Column, Icon, Row, Text } from '@/shared/ui';
 
 export function LastHandoverCard({ shift, site, voyage }: ShiftView): ReactNode {
@@ -20,7 +20,7 @@ export function LastHandoverCard({ shift, site, voyage }: ShiftView): ReactNode 
             {t('lastHandover')}
           </Text>
           <Text step="caption" ink="second">
-            {[shift.userName, voyage.vesselName, ended].join(' · ')}
+            {joinFacts(shift.userName, voyage.vesselName, ended)}
           </Text>
           {Boolean(shift.handoverNote) && <Text numberOfLines={2}>{shift.handoverNote}</Text>}
         </Column>

@@ -69,6 +69,7 @@ export const scanning = {
     withdrawn: 'Withdrawn from the manifest, so it shows as excess',
     time: 'Time',
     line: 'Manifest line',
+    lineCount: 'Tallied on this line',
     billOfLading: 'B/L',
     entered: 'Entered by',
     entry: { hardware: 'Scanner', camera: 'Camera', typed: 'Typing', picked: 'Picking a line' },

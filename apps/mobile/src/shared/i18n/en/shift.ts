@@ -11,7 +11,7 @@ export const shift = {
   noVoyages: 'No voyages open at this site — ask your manager',
   unknownVoyages: 'This device has not fetched the site’s voyages yet',
   checkAgain: 'Check again',
-  fromDevice: 'Server not reached — showing what this device last knew',
+  fromDevice: 'Offline — showing what this device last knew',
   lastHandover: 'Last handover',
   open: {
     title: 'Your open shift',

@@ -9,9 +9,12 @@ export const tally = {
   overBy: 'Over by {{amount}}',
   tile: {
     shift: 'This shift',
-    left: { cars: 'Cars left', pieces: 'Pieces left', tonnes: 'Left' },
+    tickets: 'Tickets',
+    left: { cars: 'Cars left', pieces: 'Pieces left', tonnes: 'Tonnes left' },
     queue: 'Queue',
   },
+  closed: 'This voyage has been closed',
+  closedHint: 'Further work is kept, and marked as late.',
   scans: 'Scans this shift',
   noScans: 'No scans yet this shift',
   firstScan: {
