@@ -10,7 +10,7 @@ const COMMAND = join(import.meta.dirname, '../../scripts/tally.js');
 
 export interface ServerNode {
   port: number;
-  isUp: boolean;
+  readonly isUp: boolean;
   /** The most memory that the process has held, as Linux counts it. */
   peakMegabytes(): number;
   kill(): Promise<unknown>;
@@ -28,12 +28,13 @@ export async function startNode(env: Record<string, string>): Promise<ServerNode
     if (!port) continue;
     return {
       port: Number(port),
-      isUp: true,
+      get isUp() {
+        return !server.killed;
+      },
       peakMegabytes: () =>
         (Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${server.pid}/status`, 'utf8'))?.[1]) * 1_024) /
         1e6,
       kill() {
-        this.isUp = false;
         server.kill('SIGKILL');
         return exited;
       },
