@@ -94,7 +94,6 @@ function Preview({ children }: CameraPaneProps): ReactNode {
       {children({ lens: { style: StyleSheet.absoluteFill, torch, onFailure: () => setFailed(true) }, wake })}
       <View style={styles.torch}>
         <IconButton
-          tall
           kind={torch ? 'main' : 'outlined'}
           icon={torch ? 'flashlight' : 'flashlight-outline'}
           label={t(torch ? 'camera.torchOff' : 'camera.torchOn')}
@@ -141,7 +140,7 @@ export function CameraPane({ children }: CameraPaneProps): ReactNode {
 const styles = StyleSheet.create({
   pane: {
     flexGrow: 1,
-    minHeight: 180,
+    minHeight: 224,
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.card,

@@ -53,12 +53,12 @@ export function LabelReader({ onScan }: { onScan: (code: ScannedCode) => void })
   );
 }
 
-const TORCH_ROOM = targets.quay.main + 2 * space[8];
+const TORCH_ROOM = targets.quay.control + 2 * space[8];
 
 const styles = StyleSheet.create({
   field: {
     position: 'absolute',
-    top: space[16],
+    top: TORCH_ROOM,
     left: space[16],
     right: space[16],
     bottom: TORCH_ROOM,

@@ -6,8 +6,7 @@ import { ScreenFrame } from '@/widgets/screen-frame';
 export function QuayFrame({ banner, ...frame }: ComponentProps<typeof ScreenFrame>): ReactNode {
   const banners = (
     <>
-      <ConnectionBanner />
-      <PasswordNeeded />
+      <ConnectionBanner otherwise={<PasswordNeeded />} />
       {banner}
     </>
   );

@@ -8,10 +8,10 @@ const { status, retryAll } = handheld.queue;
 const connectionOnly: Live<QueueStatus['connection']> = { ...status, get: () => status.get().connection };
 
 /** Having no network is an ordinary day on deck, so that alone raises no banner. */
-export function ConnectionBanner(): ReactNode {
+export function ConnectionBanner({ otherwise }: { otherwise: ReactNode }): ReactNode {
   const { t } = useTranslation(['queue', 'common']);
   const connection = useLive(connectionOnly);
-  if (connection === 'online' || connection === 'no-network') return null;
+  if (connection === 'online' || connection === 'no-network') return otherwise;
   const cause =
     connection === 'wrong-clock' || connection === 'untrusted-certificate' ? connection : 'unavailable';
   return (

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSignedIn } from '@/entities/session';
 import { failureText } from '@/shared/api';
 import { Banner, ChoiceChips, Column, EmptyNotice, FailureNotice, Spinner, Text } from '@/shared/ui';
 import type { ShiftChoice } from '../model/use-shift-choice';
@@ -11,6 +13,7 @@ interface VoyageChoiceProps extends ShiftChoice {
 
 function OpenVoyages({ site, voyage, chooseVoyage, refresh, mayStart }: VoyageChoiceProps): ReactNode {
   const { t } = useTranslation('shift');
+  const { user } = useSignedIn();
   if (!site?.known) {
     if (!refresh.error || refresh.isFetching) return <Spinner />;
     return (
@@ -20,6 +23,10 @@ function OpenVoyages({ site, voyage, chooseVoyage, refresh, mayStart }: VoyageCh
         onRetry={refresh.refetch}
       />
     );
+  }
+  if (site.openVoyages.length === 0 && user.role === 'manager') {
+    const action = { label: t('addVoyage'), onPress: () => router.navigate('/desk/admin') };
+    return <EmptyNotice icon="boat-outline" title={t('noVoyagesYet')} action={action} />;
   }
   if (site.openVoyages.length === 0) {
     const action = { label: t('checkAgain'), icon: 'refresh', onPress: refresh.refetch } as const;

@@ -9,6 +9,8 @@ export const shift = {
   chooseVoyage: 'Choose a voyage first',
   noSites: 'You are not assigned to a site — ask your manager',
   noVoyages: 'No voyages open at this site — ask your manager',
+  noVoyagesYet: 'No voyages open at this site',
+  addVoyage: 'Add a voyage',
   unknownVoyages: 'This device has not fetched the site’s voyages yet',
   checkAgain: 'Check again',
   fromDevice: 'Offline — showing what this device last knew',
