@@ -21,7 +21,7 @@ export function formatWhen(at: Moment, timeZone: string, now: Moment = Date.now(
   return (today ? formatTime : formatDateTime)(at, timeZone);
 }
 
-export function formatDuration(ms: number): string {
+function formatDuration(ms: number): string {
   const allMinutes = Math.floor(Math.max(0, ms) / MINUTE_MS);
   const hours = Math.floor(allMinutes / 60);
   const minutes = allMinutes % 60;
