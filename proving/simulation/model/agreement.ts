@@ -7,6 +7,7 @@ import { recount } from './recount';
 import type { Stock } from './stocktake';
 
 const HEAVIEST_UNWITNESSED_KG = 80_000;
+const RESTS_ON_A_PIN = ['ticket-witness', 'incident-release', 'incident-close'];
 
 function compare(world: World, what: string, actual: unknown, expected: unknown): void {
   if (isDeepStrictEqual(actual, expected)) return;
@@ -55,8 +56,15 @@ function checkDevice({ world, server }: Terminal, stock: Stock, { app, name }: S
   const voyageId = app.shifts.current.get()?.voyage.id;
   if (!voyageId) return world.fault('diverged', `${name} cannot get back to work`);
 
-  // A PIN that a restore lost stays in the queue, with its reason.
-  const waiting = app.queue.items.get().filter(({ code }) => !(server.wasRestored && code === 'bad_witness'));
+  // Work whose PIN a restore lost stays in the queue, refused or held.
+  const isHeld = (id: string): boolean =>
+    stock.events.some(
+      ({ entityId, detail }) =>
+        detail?.recordId === id && stock.stillHeld.some(({ writeId }) => writeId === entityId),
+    );
+  const waiting = app.queue.items
+    .get()
+    .filter(({ id, code }) => !(server.wasRestored && (code === 'bad_witness' || isHeld(id))));
   agree(
     'a queue',
     waiting.map(({ kind, id, state, reason, code }) => [kind, id, state, reason, code].join(' ')),
@@ -95,6 +103,13 @@ function checkDevice({ world, server }: Terminal, stock: Stock, { app, name }: S
   agree('open incidents', idsOf(app.incidents.open.get()), idsOf(stock.incidents.filter(isOpen)));
 }
 
+function checkHeldWork({ world, server }: Terminal, { stillHeld }: Stock): void {
+  for (const { kind, writeId } of stillHeld) {
+    if (!(server.wasRestored && RESTS_ON_A_PIN.includes(kind)))
+      world.fault('diverged', `held ${kind} ${writeId} cannot be accepted`);
+  }
+}
+
 async function checkEventReader({ world, office }: Terminal, { events }: Stock): Promise<void> {
   while (await office.readEvents(200));
   const [read, written] = [office.eventsRead, events].map((list) => list.map(({ id }) => id));
@@ -106,6 +121,7 @@ async function checkEventReader({ world, office }: Terminal, { events }: Stock):
 export async function checkAgreement(terminal: Terminal, stock: Stock): Promise<void> {
   checkStoredTallies(terminal, stock);
   checkTickets(terminal, stock);
+  checkHeldWork(terminal, stock);
   for (const device of terminal.devices) checkDevice(terminal, stock, device);
   await checkEventReader(terminal, stock);
 }

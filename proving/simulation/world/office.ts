@@ -64,11 +64,11 @@ export class Office {
     return this.try('POST', `/held-work/${decision}`, { writeIds });
   }
 
-  /** Goes on for as long as accepting some frees more, and gives what is left. */
-  async acceptAllHeldWork(): Promise<HeldOutcome['stillHeld']> {
+  /** Goes on for as long as accepting some frees more. */
+  async acceptAllHeldWork(): Promise<void> {
     const cards = await this.heldWork();
-    if (cards.length === 0) return [];
+    if (cards.length === 0) return;
     const { decided, stillHeld } = (await this.decide('accept', cards)).body as HeldOutcome;
-    return decided > 0 && stillHeld.length > 0 ? this.acceptAllHeldWork() : stillHeld;
+    if (decided > 0 && stillHeld.length > 0) await this.acceptAllHeldWork();
   }
 }

@@ -99,6 +99,18 @@ describe("a handheld's clock", () => {
     },
   );
 
+  it('keeps the order among retried writes, when it was set back between them', () => {
+    const [first, second] = place(
+      NOW,
+      [
+        [ago(20), 'now', 580],
+        [ago(20.5), 'now', 580.5],
+      ],
+      lastWrote(10, 'now'),
+    );
+    expect(second).toBeLessThan(first);
+  });
+
   it('keeps the time of a write that is retried after later ones', () => {
     expect(place(NOW, [[ago(11), 'now', 589]], lastWrote(10, 'now'))).toEqual([11]);
   });

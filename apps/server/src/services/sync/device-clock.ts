@@ -35,7 +35,7 @@ export class DeviceClock {
   readonly learned = new Map<string, Launch>();
   /** The time of the write made just before the one being placed. */
   #previousWriteAt = -Infinity;
-  #placing: { launchId: string; launch: Launch; earlierWriteAt: number } | undefined;
+  #placing: { launchId: string; launch: Launch } | undefined;
   readonly #firstSeenAt: number;
   readonly #skewNow: number = 0;
 
@@ -59,21 +59,21 @@ export class DeviceClock {
       return claimed > this.receivedAt + CLOCK_TOLERANCE_MS ? this.receivedAt : claimed;
     }
     if (this.#placing?.launchId !== launchId) {
-      const earlierWriteAt = (this.#previousWriteAt = this.#lastWriteBefore(launchNo));
+      this.#previousWriteAt = this.#lastWriteBefore(launchNo);
       const launch =
         this.learned.get(launchId) ?? this.history.find(launchId) ?? this.#guessLaunch(claimed, monotonicMs);
       this.learned.set(launchId, Object.assign(launch, { launchNo }));
-      this.#placing = { launchId, launch, earlierWriteAt };
+      this.#placing = { launchId, launch };
     }
-    const { launch, earlierWriteAt } = this.#placing;
+    const { launch } = this.#placing;
     // A write that comes again, or after a Retry, is older than its launch's last, which sets no bound on it.
     const isNewest = monotonicMs >= launch.lastWriteMonotonicMs;
-    this.#previousWriteAt = (isNewest ? launch.lastWriteAt : null) ?? earlierWriteAt;
+    if (isNewest) this.#previousWriteAt = Math.max(this.#previousWriteAt, launch.lastWriteAt ?? -Infinity);
 
     // Even a millisecond out of order, a car scanned again after it was taken off would go uncounted.
     const at = Math.max(this.#timeInLaunch(launch, claimed, monotonicMs), this.#previousWriteAt + 1);
     if (isNewest) Object.assign(launch, { lastWriteAt: at, lastWriteMonotonicMs: monotonicMs });
-    return at;
+    return (this.#previousWriteAt = at);
   }
 
   #lastWriteBefore(launchNo: number): number {
