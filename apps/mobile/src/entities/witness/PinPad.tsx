@@ -9,6 +9,11 @@ import { Button, Column, Field, IconButton, Row, Text, Touchable } from '@/share
 const PIN_LENGTH = 6;
 const DIGIT_ROWS = ['123', '456', '789'];
 
+/** The field shows a dot for each digit already typed, so any digit in it is new. */
+function afterEdit(pin: string, shown: string): string {
+  return pin.slice(0, shown.replace(/[^•]/g, '').length) + shown.replace(/\D/g, '');
+}
+
 interface PinPadProps {
   label: string;
   error: string | undefined;
@@ -47,16 +52,16 @@ export function PinPad({ label, error, busy, onSubmit }: PinPadProps): ReactNode
     <>
       <Field
         autoFocus
-        secureTextEntry
         label={label}
         error={pin === '' ? error : undefined}
-        value={pin}
+        // Not a password field, whose value a browser would offer to save on the clerk's device.
+        value={'•'.repeat(pin.length)}
         maxLength={PIN_LENGTH}
         keyboardType="number-pad"
         autoComplete="off"
         showSoftInputOnFocus={false}
         submitBehavior="submit"
-        onChangeText={(text) => setPin(text.replace(/\D/g, ''))}
+        onChangeText={(text) => setPin((typed) => afterEdit(typed, text))}
         onSubmitEditing={submit}
       />
       {DIGIT_ROWS.map((digits) => (
