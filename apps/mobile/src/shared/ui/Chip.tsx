@@ -1,4 +1,4 @@
-import { radius, space, stroke } from '@port-tally/tokens';
+import { space, stroke } from '@port-tally/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTargets, useTheme } from '../theme';
@@ -35,10 +35,10 @@ export function Chip({ label, onPress, chosen, icon, disabled, role = 'button' }
         noteOtherInput();
         onPress();
       }}
-      style={[styles.chip, { minHeight: size, minWidth: size }]}
+      style={[styles.chip, { minHeight: size, minWidth: size, borderRadius: size / 2 }]}
     >
       {shownIcon && <Icon name={shownIcon} size={20} colour={swatch.text} />}
-      <Text step="strong" style={{ color: swatch.text }}>
+      <Text step="strong" align="center" style={{ color: swatch.text }}>
         {label}
       </Text>
     </Touchable>
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space[16],
     paddingVertical: space[4],
-    borderRadius: radius.pill,
+
     borderWidth: stroke.control,
   },
 });
