@@ -5,7 +5,7 @@ import { useShift } from '@/entities/shift';
 import { IndicatorPanel } from '@/features/indicator';
 import { SaveBar, TicketList, useWeighForm, WeighFields } from '@/features/weighing';
 import { handheld, useLiveOnScreen } from '@/shared/api';
-import { IconButton } from '@/shared/ui';
+import { EmptyNotice, IconButton } from '@/shared/ui';
 import { QuayFrame } from '@/widgets/quay-frame';
 import { useFreshNews } from './use-fresh-news';
 
@@ -32,6 +32,9 @@ export function WeighPage(): ReactNode {
       />
       <WeighFields form={form} />
       <TicketList title={t('ticket.list')} tickets={tickets} />
+      {tickets.length === 0 && (
+        <EmptyNotice icon="scale-outline" title={t('ticket.none')} hint={t('ticket.noneHint')} />
+      )}
     </QuayFrame>
   );
 }

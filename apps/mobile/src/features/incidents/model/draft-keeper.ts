@@ -5,6 +5,7 @@ const TYPING_PAUSE_MS = 400;
 export class DraftKeeper {
   private id: Promise<string | undefined>;
   private timer: ReturnType<typeof setTimeout> | undefined;
+  private finished = false;
 
   constructor(
     id: string | undefined,
@@ -16,7 +17,7 @@ export class DraftKeeper {
 
   /** Resolves with the draft's id once the form, as it stands, is on disk. */
   keep(): Promise<string> {
-    this.cancel();
+    clearTimeout(this.timer);
     const before = this.id;
     const written = before.then(this.write);
     this.id = written.catch(() => before);
@@ -25,11 +26,14 @@ export class DraftKeeper {
 
   /** Goes ahead even if the screen has closed by then. */
   keepSoon(): void {
-    this.cancel();
+    clearTimeout(this.timer);
+    if (this.finished) return;
     this.timer = setTimeout(() => void this.keep().catch(this.onFailure), TYPING_PAUSE_MS);
   }
 
-  cancel(): void {
+  /** The draft has become an incident, so a late keystroke has nothing to be written to. */
+  finish(): void {
+    this.finished = true;
     clearTimeout(this.timer);
   }
 }

@@ -70,7 +70,7 @@ export function useIncidentForm(
     const id = await keeper.keep();
     if (!incidents.drafts.get().find((kept) => kept.id === id)?.photoIds.length) return;
     const incident = await incidents.submit(id);
-    keeper.cancel();
+    keeper.finish();
     onSaved(incident);
   }
 

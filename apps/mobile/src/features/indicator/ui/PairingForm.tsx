@@ -34,7 +34,7 @@ function AdapterCard({ paired, onChoose }: AdapterCardProps): ReactNode {
       }
     >
       {listed.length === 0 ? (
-        <Text>{t(searching ? 'pairing.searching' : 'pairing.noneFound')}</Text>
+        !fault && <Text>{t(searching ? 'pairing.searching' : 'pairing.noneFound')}</Text>
       ) : (
         <ChoiceChips
           hideLabel
@@ -84,9 +84,7 @@ export function PairingForm(): ReactNode {
           </Card>
           <LiveWeight />
           <ReceptionCard />
-          {pairing.adapter.link === 'bluetooth' && (
-            <Button kind="outlined" label={t('pairing.forget')} onPress={() => pair(null)} />
-          )}
+          <Button kind="outlined" label={t('pairing.forget')} onPress={() => pair(null)} />
         </>
       )}
     </>

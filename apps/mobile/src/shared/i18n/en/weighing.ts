@@ -79,6 +79,8 @@ export const weighing = {
   ticket: {
     title: 'Ticket {{ticketNo}}',
     list: 'This shift’s tickets',
+    none: 'No tickets yet this shift',
+    noneHint: 'One weight is saved as a first pass. The other makes the ticket.',
     cargo: 'Cargo',
     source: 'Source',
     from: { indicator: 'Indicator', manual: 'Manual' },
