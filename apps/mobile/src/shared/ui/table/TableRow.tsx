@@ -15,6 +15,8 @@ export interface TableColumn<Item> {
 }
 
 const USUAL_WIDTH = 120;
+/** In a stacked row, narrower actions stand beside the headline, and wider ones under the facts. */
+const ONE_BUTTON_WIDTH = 100;
 
 /** Whether the columns lack the room to stand side by side. */
 export function mustStack<Item>(columns: readonly TableColumn<Item>[], room: number): boolean {
@@ -57,17 +59,19 @@ function StackedRow<Item>({ columns, item }: Omit<TableRowProps<Item>, 'stacked'
   const filled = others.filter(({ content }) => content === 0 || Boolean(content));
   const actions = filled.filter(({ kind }) => kind === 'actions');
   const facts = filled.filter(({ kind }) => kind !== 'actions');
+  const besideHeadline = actions.every(({ width = USUAL_WIDTH }) => width < ONE_BUTTON_WIDTH);
+  const actionCells = actions.map(({ title, content }) => (
+    <View key={title} role="cell" style={!besideHeadline && styles.ownLine}>
+      {content}
+    </View>
+  ));
   return (
     <View role="row" style={[styles.row, styles.stacked]}>
       <View style={styles.topLine}>
         <View role="cell" style={styles.headline}>
           <TextOrNode step="strong">{headline?.content}</TextOrNode>
         </View>
-        {actions.map(({ title, content }) => (
-          <View key={title} role="cell" style={styles.actions}>
-            {content}
-          </View>
-        ))}
+        {besideHeadline && actionCells}
       </View>
       {facts.map(({ title, content, width = USUAL_WIDTH }) => (
         <View key={title} role="cell" style={[styles.fact, { flexBasis: width }]}>
@@ -77,6 +81,7 @@ function StackedRow<Item>({ columns, item }: Omit<TableRowProps<Item>, 'stacked'
           <TextOrNode>{content}</TextOrNode>
         </View>
       ))}
+      {!besideHeadline && actionCells}
     </View>
   );
 }
@@ -111,6 +116,6 @@ const useStyles = styleHook(({ colours }) => ({
   stacked: { flexWrap: 'wrap', alignItems: 'flex-start', paddingVertical: space[12] },
   topLine: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space[8] },
   headline: { flexGrow: 1, flexShrink: 1, flexBasis: 176 },
-  actions: { maxWidth: '100%' },
+  ownLine: { width: '100%' },
   fact: { flexGrow: 1, flexShrink: 1 },
 }));
