@@ -2,6 +2,7 @@ import { expect, test, vinNumbered as vin } from './harness';
 import { licenceOf } from './quay-cargo';
 
 const BANNER = 'Server unavailable — your work is saved on this device';
+const SERVER_CALLS = /\/(sync|auth\/refresh)$/;
 
 let voyage;
 test.beforeEach(async ({ clerk, terminal }) => {
@@ -141,7 +142,7 @@ test('after five minutes of 503s a scan shows as failed, with its own Retry', as
     .poll(() => page.clock.fastForward(20_000).then(() => item.textContent()), { intervals: [100] })
     .toContain('Failed');
 
-  const retried = page.waitForRequest(/\/sync$/);
+  const retried = page.waitForRequest(SERVER_CALLS);
   await item.getByRole('button', { name: 'Retry' }).click();
   await retried;
   await terminal.force(null);
@@ -150,7 +151,7 @@ test('after five minutes of 503s a scan shows as failed, with its own Retry', as
 });
 
 test('a clock too wrong for a secure connection is named, and tallying goes on', async ({ clerk, page }) => {
-  await page.route(/\/(sync|auth\/refresh)$/, (call) => call.abort());
+  await page.route(SERVER_CALLS, (call) => call.abort());
   await page.clock.setSystemTime(0);
   await page.reload();
   await clerk.button('Scan').waitFor();

@@ -2,11 +2,15 @@ import { expect, type Locator } from '@playwright/test';
 import type { Clerk } from './clerk';
 
 /** Signs a manager in, and walks to a section of Admin. Needs a desk-wide window. */
-export async function openAdmin(manager: Clerk, section: string | RegExp, login = 'admin'): Promise<void> {
+export async function openAdmin(manager: Clerk, section: string, login = 'admin'): Promise<void> {
   await manager.signIn(login);
   await manager.press('Open dashboard');
   await manager.page.getByRole('link', { name: 'Admin' }).click();
-  await manager.choose(section);
+  await openSection(manager, section);
+}
+
+export function openSection({ page }: Clerk, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
 }
 
 export function rowOf({ page }: Clerk, text: string | RegExp): Locator {
