@@ -13,7 +13,8 @@ export async function commandBundle() {
   return entry;
 }
 
-async function bundleTo(entry) {
+/** Gives the paths of the bundle's files. */
+export async function bundleTo(entry) {
   const { build } = await import('esbuild');
   const { default: writeAtomically } = await import('write-file-atomic');
   const { outputFiles } = await build({
@@ -46,4 +47,5 @@ async function bundleTo(entry) {
   mkdirSync(dirname(entry), { recursive: true });
   outputFiles.sort((a, b) => Number(a.path === entry) - Number(b.path === entry));
   for (const { path, contents } of outputFiles) await writeAtomically(path, contents, { fsync: false });
+  return outputFiles.map(({ path }) => path);
 }

@@ -16,12 +16,7 @@ function run(command, cwd) {
   execSync(command, { cwd, env, stdio: ['ignore', process.stderr, process.stderr] });
 }
 
-function buildIn(folder) {
-  // A checkout gathers the parts of earlier bundles.
-  rmSync(join(folder, COMMAND_BUILD.folder), { recursive: true, force: true });
-  run('node scripts/tally.js --version', folder);
-  run('node scripts/refresh-web.js', folder);
-}
+const buildIn = (folder) => run('node scripts/build-package.js', folder);
 
 /** Leaves node_modules to npm, and spares the build a compilation of the cipher addon that it never loads. */
 function buildInCopy() {
