@@ -16,10 +16,7 @@ import { VirtualClock } from '../../support/virtual-clock';
 import { Device } from './device';
 import { FaultyNetwork } from './faulty-network';
 
-export const SECOND = 1_000;
-export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+export { DAY, HOUR, MINUTE, SECOND } from '../../support/durations';
 
 export function cars(count: number): Partial<ManifestLine>[] {
   return carLines(...Array.from({ length: count }, (_, index) => index + 1));
