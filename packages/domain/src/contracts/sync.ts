@@ -50,6 +50,8 @@ export const writeResultSchema = z.object({
   status: z.enum(['accepted', 'duplicate', 'held', 'refused']),
   /** Why it was held or refused: a `HeldCode` or a `RefusedCode`. */
   code: z.string().optional(),
+  /** For a developer: the field at fault, or the record that is missing. */
+  message: z.string().optional(),
 });
 export type WriteResult = z.infer<typeof writeResultSchema>;
 

@@ -65,10 +65,10 @@ function commitBatches(context: ServerContext, orgId: string, batches: Batch[]):
       const results: WriteResult[] = [];
       for (const read of writes) {
         const write = timed.get(read);
-        const { status, code } = write
+        const verdict = write
           ? await enterWrite({ book, author: caller, write }, resent ? 'resent' : 'sent')
-          : { status: 'refused' as const, code: read.refusal };
-        results.push(code ? { writeId: read.sentId, status, code } : { writeId: read.sentId, status });
+          : { status: 'refused' as const, ...read.refusal };
+        results.push({ writeId: read.sentId, ...verdict });
       }
       replies.push(results);
     }

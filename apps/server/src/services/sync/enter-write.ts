@@ -17,7 +17,7 @@ import { fileHeldWrite } from './open-book';
 export type Verdict =
   | { status: 'accepted' | 'duplicate'; code?: never }
   | { status: 'held'; code: HeldCode }
-  | { status: 'refused'; code: RefusedCode };
+  | { status: 'refused'; code: RefusedCode; message?: string };
 
 /** A write comes from its handheld, from its handheld again after a restore, or from a manager accepting it. */
 export type Arrival = 'sent' | 'resent' | 'accepted';
@@ -124,7 +124,10 @@ function verdictOnMissing(entry: Entry, arrival: Arrival, missingId: string): Ve
   const isKept = arrival === 'resent' || (arrival === 'sent' && waitsOnHeld);
   const guessedSiteId = waitsOnHeld ? parent.siteId : (author.siteIds[0] ?? author.formerSiteIds[0]);
   const siteId = 'siteId' in write.record ? write.record.siteId : guessedSiteId;
-  if (!isKept || siteId === undefined) return { status: 'refused', code: 'unknown_reference' };
+  if (!isKept || siteId === undefined) {
+    const message = `There is no record ${missingId}. Send it before the writes that name it.`;
+    return { status: 'refused', code: 'unknown_reference', message };
+  }
 
   const voyageId = 'voyageId' in write.record ? write.record.voyageId : null;
   const place = { siteId, voyageId: voyageId ?? (waitsOnHeld ? parent.voyageId : null) };

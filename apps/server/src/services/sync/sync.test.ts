@@ -141,6 +141,21 @@ describe('a batch of writes', () => {
     expect((await quay.voyage()).talliedUnits).toBe(1);
   });
 
+  it('names the field or the record that a refusal is about', async () => {
+    const shiftId = randomUUID();
+    const writes = [clerk.write('incident', { photoIds: null }), clerk.write('scan', { shiftId })];
+    const [noPhoto, noShift] = (await clerk.post('/sync', { writes })).body.results;
+    expect(noPhoto.message).toMatch(/^record\.photoIds: /);
+    expect(noShift.message).toContain(shiftId);
+  });
+
+  it('reads an optional field that is null or empty as absent', async () => {
+    const scan = clerk.write('scan', { quantity: null, holdPosition: null, photoIds: null, driverId: '' });
+    const incident = clerk.write('incident', { capturedAt: null, note: null });
+    expect(await clerk.send({ ...scan, format: null }, incident)).toEqual(['accepted', 'accepted']);
+    expect(await quay.list('scans')).toMatchObject([{ quantity: 1, holdPosition: '', driverId: null }]);
+  });
+
   it('accepts a refused write once what it named has arrived', async () => {
     const late = await quay.clerk();
     const scan = late.write('scan');
