@@ -5,7 +5,7 @@ import type { AxiosAdapter } from 'axios';
 
 export type Unsubscribe = () => void;
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 export interface SqlStatement {
   sql: string;

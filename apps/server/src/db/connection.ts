@@ -24,9 +24,9 @@ export interface Scope extends Connection {
   sealer: OrganisationSealer;
 }
 
-export type Flag = 0 | 1;
+export type Bit = 0 | 1;
 
-export function toFlag(value: boolean): Flag {
+export function toBit(value: boolean): Bit {
   return value ? 1 : 0;
 }
 

@@ -17,8 +17,8 @@ const MIGRATIONS: Record<string, SchemaStep[]> = {
     ...auditSchema,
     ...cargoSchema,
     ...deskSchema,
+    ...safekeepingSchema,
   ],
-  '002-erasure-and-backup': safekeepingSchema,
 };
 
 export const SCHEMA_VERSION = Object.keys(MIGRATIONS).length;

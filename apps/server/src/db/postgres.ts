@@ -1,3 +1,4 @@
+import { MINUTE } from '@port-tally/domain';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../installation/setup-error';
@@ -7,7 +8,7 @@ import type { Connection, Tables } from './connection';
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 15_000;
 // Frees an organisation's counter row if the node that holds it drops off the network.
-const ABANDONED_TRANSACTION_MS = 60_000;
+const ABANDONED_TRANSACTION_MS = MINUTE;
 
 /** Whatever the address asks for, a database on another machine is reached over verified TLS. */
 export function withVerifiedTls(databaseUrl: string): string {

@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import { LIMITS } from '@port-tally/domain';
+import { LIMITS, MINUTE } from '@port-tally/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { Failure } from '../failure';
@@ -53,7 +53,7 @@ export async function api(app: FastifyInstance, options: ApiOptions): Promise<vo
   await app.register(rateLimit, { global: false });
   const spendAllowance = app.createRateLimit({
     max: requestsPerMinute,
-    timeWindow: 60_000,
+    timeWindow: MINUTE,
     keyGenerator: allowanceKey,
   });
   app.decorateRequest('caller', null);

@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import compress from '@fastify/compress';
-import { LIMITS } from '@port-tally/domain';
+import { HOUR, LIMITS } from '@port-tally/domain';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import type { HttpSettings } from '../installation/settings';
@@ -19,7 +19,7 @@ const KEEP_ALIVE_MS = 330_000;
 const HANDSHAKE_TIMEOUT_MS = 30_000;
 const STOP_GRACE_MS = 5_000;
 const IDLE_SWEEP_MS = 50;
-const HOUSEKEEPING_MS = 3_600_000;
+const HOUSEKEEPING_MS = HOUR;
 
 interface ListenOptions extends Pick<ApiOptions, 'routes' | 'beforeCall'> {
   settings: HttpSettings;

@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { HOUR } from '@port-tally/domain';
 import { sql } from 'kysely';
 import { insertRows, isOneOf } from '../db/bulk';
 import type { Scope } from '../db/connection';
@@ -14,7 +14,7 @@ export interface CountedCapture {
 }
 
 export function startOfUtcHour(at: number): number {
-  return Math.floor(at / millisecondsInHour) * millisecondsInHour;
+  return Math.floor(at / HOUR) * HOUR;
 }
 
 /** Call once for each batch, in its write transaction, with the records it stored for the first time. */

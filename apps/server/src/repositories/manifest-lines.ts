@@ -8,7 +8,7 @@ import {
   type ManifestLine,
 } from '@port-tally/domain';
 import { insertRows, isOneOf, updateRows } from '../db/bulk';
-import { toFlag, type Scope } from '../db/connection';
+import { toBit, type Scope } from '../db/connection';
 import type { ManifestCodeRow, ManifestLineRow } from '../db/schema/desk';
 import { latestSeq } from './audit';
 import { codeHash, endingHash } from './code-hashes';
@@ -126,10 +126,10 @@ function toRow(scope: Scope, { plan, position, lineNoFromFile, changedSeq }: Pla
     id: plan.id,
     voyage_id: plan.voyageId,
     position,
-    line_no_from_file: toFlag(lineNoFromFile),
+    line_no_from_file: toBit(lineNoFromFile),
     cargo_type: plan.cargoType,
     expected_qty: plan.expectedQty,
-    withdrawn: toFlag(plan.withdrawn),
+    withdrawn: toBit(plan.withdrawn),
     tallied: 0,
     changed_seq: changedSeq,
     sealed: scope.sealer.seal('manifest_lines', plan.id, text),

@@ -1,6 +1,6 @@
 import { plateKey, type Truck } from '@port-tally/domain';
 import { insertRows, isOneOf } from '../db/bulk';
-import { toFlag, type Scope } from '../db/connection';
+import { toBit, type Scope } from '../db/connection';
 import type { TruckRow } from '../db/schema/desk';
 import { plateHash } from './code-hashes';
 
@@ -73,7 +73,7 @@ export async function saveTruck(
     id,
     plate_hash: plateHash(scope, plate),
     registry_tare_kg: registryTareKg,
-    retired: toFlag(retired),
+    retired: toBit(retired),
     changed_seq: seq,
     sealed: scope.sealer.seal('trucks', id, { plate }),
   };

@@ -1,7 +1,7 @@
 import type { Account } from '@port-tally/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { insertRows, isOneOf } from '../db/bulk';
-import { toFlag, type Scope, type Tables } from '../db/connection';
+import { toBit, type Scope, type Tables } from '../db/connection';
 import type { UserRow } from '../db/schema/accounts';
 
 type Names = Pick<Account, 'username' | 'email' | 'displayName'>;
@@ -137,12 +137,12 @@ export async function saveUser(
   const { id, username, email, displayName } = user;
   const row = {
     role: user.role,
-    is_admin: toFlag(user.isAdmin),
-    disabled: toFlag(user.disabled),
+    is_admin: toBit(user.isAdmin),
+    disabled: toBit(user.disabled),
     username_hash: loginHash(scope, username),
     email_hash: email && loginHash(scope, email),
     password_version: user.passwordVersion,
-    has_pin: toFlag(secrets.pinHash !== null),
+    has_pin: toBit(secrets.pinHash !== null),
     pin_failures: user.pinFailures,
     pin_locked_until: user.pinLockedUntil,
     sealed: sealer.seal('users', id, { username, email, displayName }),

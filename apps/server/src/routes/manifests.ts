@@ -12,10 +12,10 @@ import { bytesBody, defineRoute, idParams, type Route } from '../http/route';
 import { MAX_MANIFEST_BYTES } from '../manifest-file/limits';
 import { asReviser, importManifest, previewManifest } from '../services/manifest/importing';
 import { listLines, putLine } from '../services/manifest/lines';
-import { ANYONE_READS, PLANNERS_WRITE } from './desk-access';
+import { ANYONE_READS, MANAGERS_WRITE } from './policies';
 
-const takesLine = { access: PLANNERS_WRITE, body: lineInputSchema, reply: manifestLineSchema };
-const revises = { access: PLANNERS_WRITE, params: idParams, reply: manifestRevisionSchema };
+const takesLine = { access: MANAGERS_WRITE, body: lineInputSchema, reply: manifestLineSchema };
+const revises = { access: MANAGERS_WRITE, params: idParams, reply: manifestRevisionSchema };
 const takesFile = { ...revises, body: bytesBody, maxBodyBytes: MAX_MANIFEST_BYTES };
 
 export const manifestRoutes: Route[] = [

@@ -17,7 +17,6 @@ import {
   traceSchema,
 } from '@port-tally/domain';
 import { defineRoute, FileReply, fileReply, idParams, type Route } from '../http/route';
-import { MANAGERS } from '../services/access';
 import { searchArchive, totalArchive } from '../services/reports/archive';
 import { listCargo } from '../services/reports/cargo-lists';
 import { readDashboard } from '../services/reports/dashboard';
@@ -25,7 +24,7 @@ import { readEvents } from '../services/reports/events';
 import { listExceptions, resolveExceptions } from '../services/reports/exceptions';
 import { exportTally } from '../services/reports/tally-sheet';
 import { traceMovement } from '../services/reports/trace';
-import { ANYONE_READS, MANAGERS_READ, REVIEWERS_READ } from './desk-access';
+import { ANYONE_READS, MANAGERS_ONLY, MANAGERS_READ, REVIEWERS_READ } from './policies';
 
 export const reportRoutes: Route[] = [
   defineRoute({
@@ -59,7 +58,7 @@ export const reportRoutes: Route[] = [
     method: 'POST',
     path: '/exceptions/resolve',
     summary: 'Resolve the exceptions of some tickets or scans with a note',
-    access: { roles: MANAGERS },
+    access: MANAGERS_ONLY,
     body: resolutionSchema,
     handle: ({ context, caller, body }) => resolveExceptions(context, caller, body),
   }),

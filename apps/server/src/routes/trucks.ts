@@ -1,9 +1,9 @@
 import { pageOf, truckInputSchema, truckQuerySchema, truckSchema } from '@port-tally/domain';
 import { defineRoute, idParams, type Route } from '../http/route';
 import { listTrucks, putTruck } from '../services/trucks';
-import { ANYONE_READS, PLANNERS_WRITE } from './desk-access';
+import { ANYONE_READS, MANAGERS_WRITE } from './policies';
 
-const takesTruck = { access: PLANNERS_WRITE, body: truckInputSchema, reply: truckSchema };
+const takesTruck = { access: MANAGERS_WRITE, body: truckInputSchema, reply: truckSchema };
 
 export const truckRoutes: Route[] = [
   defineRoute({

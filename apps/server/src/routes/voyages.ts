@@ -8,9 +8,9 @@ import {
 } from '@port-tally/domain';
 import { defineRoute, idParams, type Route } from '../http/route';
 import { listVoyages, operateVoyage, putVoyage, showVoyage } from '../services/voyages';
-import { ANYONE_READS, PLANNERS_WRITE } from './desk-access';
+import { ANYONE_READS, MANAGERS_WRITE } from './policies';
 
-const changesVoyage = { access: PLANNERS_WRITE, params: idParams, reply: storedVoyageSchema };
+const changesVoyage = { access: MANAGERS_WRITE, params: idParams, reply: storedVoyageSchema };
 
 export const voyageRoutes: Route[] = [
   defineRoute({
@@ -35,7 +35,7 @@ export const voyageRoutes: Route[] = [
     method: 'POST',
     path: '/voyages',
     summary: 'Plan a new voyage',
-    access: PLANNERS_WRITE,
+    access: MANAGERS_WRITE,
     body: voyageInputSchema,
     reply: storedVoyageSchema,
     status: 201,

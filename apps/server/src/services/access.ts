@@ -50,11 +50,6 @@ export interface Policy {
   apiKey?: ApiKey['access'];
 }
 
-export const EVERY_ROLE: readonly Role[] = ['operator', 'supervisor', 'manager'];
-export const SUPERVISORS_UP: readonly Role[] = ['supervisor', 'manager'];
-export const MANAGERS: readonly Role[] = ['manager'];
-export const ADMINS_ONLY = { roles: MANAGERS, admin: true } as const;
-
 export function requireGoodStanding(user: Pick<UserCaller, 'disabled' | 'deviceRevoked'>): void {
   if (user.disabled) throw new Failure('account_disabled');
   if (user.deviceRevoked) throw new Failure('device_revoked');

@@ -14,7 +14,7 @@ import { endSignIns } from '../repositories/tokens';
 import type { User } from '../repositories/users';
 import type { UserCaller } from './access';
 import { audited, type AuditedScope } from './audited';
-import { toPage } from './cursors';
+import { toPage } from './paging';
 
 function auditDevice(tx: AuditedScope, action: string, entityId: string): void {
   tx.audit({ action, entityType: 'device', entityId, siteId: null });

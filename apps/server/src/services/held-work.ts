@@ -2,7 +2,6 @@ import type { HeldDecision, HeldOutcome, HeldWork, HeldWorkQuery, Page, Write } 
 import { scopeOf, type ServerContext } from '../context';
 import type { Scope } from '../db/connection';
 import { toInstant } from '../db/times';
-import { Failure } from '../failure';
 import {
   findHeldWrites,
   listHeldWrites,
@@ -14,7 +13,7 @@ import { userNames } from '../repositories/users';
 import { findVoyages } from '../repositories/voyages';
 import { requireSite, sitesToRead, type UserCaller } from './access';
 import { audited, type AuditedScope } from './audited';
-import { decodeCursor, encodeCursor, toPage } from './cursors';
+import { encodeCursor, decodeCursor, toPage } from './paging';
 import { closeBook } from './sync/close-book';
 import { enterWrite } from './sync/enter-write';
 import { openBook } from './sync/open-book';
@@ -64,7 +63,6 @@ export async function listHeldWork(
   query: HeldWorkQuery,
 ): Promise<Page<HeldWork>> {
   const afterSeq = decodeCursor(context, query.after);
-  if (afterSeq === null) throw new Failure('cursor_expired');
   const scope = await scopeOf(context, caller);
   const filter = { siteIds: sitesToRead(caller, query.siteId), declined: query.status === 'declined' };
   const read = await listHeldWrites(scope, { ...filter, afterSeq, limit: query.limit + 1 });

@@ -1,3 +1,4 @@
+import { MINUTE } from '@port-tally/domain';
 import type { ServerContext } from '../context';
 import { Failure } from '../failure';
 import {
@@ -7,12 +8,12 @@ import {
   type FailureCount,
 } from '../repositories/sign-in-failures';
 
-const WINDOW_MS = 15 * 60_000;
+const WINDOW_MS = 15 * MINUTE;
 const FAILURES_FROM_ONE_ADDRESS = 10;
 const FAILURES_FROM_ANYWHERE = 100;
 
 function throttled({ expires_at }: FailureCount, now: number): Failure {
-  const minutes = Math.ceil((expires_at - now) / 60_000);
+  const minutes = Math.ceil((expires_at - now) / MINUTE);
   return new Failure(
     'too_many_requests',
     `Too many wrong passwords. Try again in ${minutes} min.`,

@@ -1,4 +1,4 @@
-import { signedInSchema } from '@port-tally/domain';
+import { MINUTE, signedInSchema } from '@port-tally/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { scopeOf } from '../context';
 import { seedOrganisation, startTestServer, TEST_PASSWORD } from '../test-support';
@@ -6,7 +6,6 @@ import { identifyCaller } from './authentication';
 import { deviceStanding } from './devices';
 import { setLicence } from './provisioning';
 
-const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 let now = Date.UTC(2027, 0, 6);
 let server, org;

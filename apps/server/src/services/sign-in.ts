@@ -1,4 +1,12 @@
-import type { Identity, Renewed, SignedIn, SignIn, Site } from '@port-tally/domain';
+import {
+  DAY,
+  type Identity,
+  MINUTE,
+  type Renewed,
+  type SignedIn,
+  type SignIn,
+  type Site,
+} from '@port-tally/domain';
 import { scopeOf, type ServerContext } from '../context';
 import type { Scope } from '../db/connection';
 import type { TokenRow } from '../db/schema/credentials';
@@ -20,13 +28,12 @@ import { audited, type AuditedScope } from './audited';
 import { admitDevice } from './devices';
 import { underThrottle } from './sign-in-throttle';
 
-const DAY_MS = 86_400_000;
 const LIFETIME_MS: Record<TokenRow['kind'], number> = {
-  access: 15 * 60_000,
+  access: 15 * MINUTE,
   // From its last use.
-  refresh: 30 * DAY_MS,
+  refresh: 30 * DAY,
   // A handheld found in a locker months later must still deliver its work.
-  upload: 365 * DAY_MS,
+  upload: 365 * DAY,
 };
 const accessSeconds = LIFETIME_MS.access / 1_000;
 

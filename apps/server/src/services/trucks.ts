@@ -5,8 +5,8 @@ import { Failure } from '../failure';
 import { findTruck, findTrucksByPlate, listTrucksAfter, saveTruck } from '../repositories/trucks';
 import type { Caller } from './access';
 import { audited, type AuditedScope } from './audited';
-import { toPage } from './cursors';
 import { describeEdit } from './edits';
+import { toPage } from './paging';
 
 export async function truckWithPlate(scope: Scope, plate: string): Promise<Truck | undefined> {
   return (await findTrucksByPlate(scope, [plate])).get(plateKey(plate));

@@ -15,7 +15,7 @@ import { findUser, listAdmins, listUsers, readSecrets, saveUser, type User } fro
 import { requireSite, type Actor, type UserCaller } from './access';
 import { auditAccount, hashSecrets, requireSoundAccount, storeNewAccount, toAccount } from './accounts';
 import { audited } from './audited';
-import { toPage } from './cursors';
+import { toPage } from './paging';
 
 const RIGHTS = ['role', 'isAdmin', 'disabled', 'siteIds'] as const;
 const NAMES = ['username', 'email', 'displayName'] as const;

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import {
-  voyageDetailSchema,
   type EventPage,
+  HOUR,
   type IssuedApiKey,
   type StoredVoyage,
   type Truck,
+  voyageDetailSchema,
 } from '@port-tally/domain';
 import { describe, expect, it } from 'vitest';
 import { allOf, carLines, openVoyage, ShiftWork, succeeded, vinNumbered } from '../test-support/desk';
-import { deskFixture, HOUR, NOW } from '../test-support/desk-fixture';
+import { deskFixture, NOW } from '../test-support/desk-fixture';
 
 const desk = deskFixture();
 const call = () => ({ siteId: desk.org.siteA, voyageNo: 'MP-274', vesselName: 'Meridian Petrel' });

@@ -8,9 +8,8 @@ import { userNames } from '../repositories/users';
 import { findVoyage, findVoyageIdOfCall, listVoyagesBefore, saveVoyage } from '../repositories/voyages';
 import { requireSite, sitesToRead, type Caller } from './access';
 import { audited, type AuditedScope } from './audited';
-import { encodeCursor, toPage } from './cursors';
 import { describeEdit } from './edits';
-import { placeOf } from './paging';
+import { encodeCursor, decodeCursor, toPage } from './paging';
 
 export async function voyageFor(
   scope: Scope,
@@ -45,7 +44,7 @@ export async function listVoyages(
   const read = await listVoyagesBefore(await scopeOf(context, caller), {
     siteIds: sitesToRead(caller, query.siteId),
     status: query.status,
-    beforeSeq: placeOf(context, query.after),
+    beforeSeq: decodeCursor(context, query.after),
     limit: query.limit + 1,
   });
   const { items, next } = toPage(read, query.limit, ({ seq }) => encodeCursor(context, seq));

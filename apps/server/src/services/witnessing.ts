@@ -1,7 +1,9 @@
 import {
-  plateKey,
+  HOUR,
+  MINUTE,
   type PinCheck,
   type PinHolder,
+  plateKey,
   type Witnessed,
   type WitnessSubject,
 } from '@port-tally/domain';
@@ -16,9 +18,9 @@ import { auditAccount } from './accounts';
 import { audited, type AuditedScope } from './audited';
 
 const FAILURES_BEFORE_LOCK = 5;
-const LOCK_MS = 15 * 60_000;
+const LOCK_MS = 15 * MINUTE;
 // An id that names no record is a blank signature, so it does not outlast the shift.
-const UNBOUND_WITNESS_MS = 12 * 3_600_000;
+const UNBOUND_WITNESS_MS = 12 * HOUR;
 
 function hashSubject({ sealer }: Scope, subject: WitnessSubject): string {
   const values =

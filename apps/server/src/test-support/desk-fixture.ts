@@ -2,7 +2,6 @@ import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { seedOrganisation, type TestOrganisation } from './organisation';
 import { startTestServer, type SignedInClient, type TestServer } from './test-server';
 
-export const HOUR = 3_600_000;
 export const NOW = Date.parse('2027-03-31T22:30:00Z');
 
 interface DeskFixture {

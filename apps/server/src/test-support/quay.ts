@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
-  withCheckDigit,
   type ManifestLine,
+  MINUTE,
   type Page,
   type SyncReply,
   type Voyage,
+  withCheckDigit,
 } from '@port-tally/domain';
 import type { TestClient, TestReply } from './client';
 import { seedOrganisation, type TestOrganisation, type TestUsername } from './organisation';
@@ -43,7 +44,7 @@ export interface Quay {
 
 export const testVin = (serial: number): string =>
   withCheckDigit(`WVWZZZ1J0XW${String(serial).padStart(6, '0')}`);
-export const minutesAgo = (minutes: number): string => new Date(Date.now() - minutes * 60_000).toISOString();
+export const minutesAgo = (minutes: number): string => new Date(Date.now() - minutes * MINUTE).toISOString();
 
 export function carLines(count: number): object[] {
   return Array.from({ length: count }, (_, n) => ({

@@ -2,6 +2,7 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Server } from 'node:https';
 import { createSecureContext, type SecureContextOptions } from 'node:tls';
+import { DAY } from '@port-tally/domain';
 import type { ServerContext } from '../context';
 import type { HttpSettings } from '../installation/settings';
 import { SetupError } from '../installation/setup-error';
@@ -9,7 +10,7 @@ import { reachableHosts } from './hosts';
 import type { KeyedCertificate } from './local-authority';
 
 const FILE_CHECK_MS = 2_000;
-const REISSUE_MS = 86_400_000;
+const REISSUE_MS = DAY;
 
 interface CertificateSource {
   /** The PEM that devices must trust; null when the site brings its own certificate. */

@@ -1,3 +1,4 @@
+import { DAY } from '@port-tally/domain';
 import 'reflect-metadata';
 import { KeyObject, webcrypto } from 'node:crypto';
 import { isIP } from 'node:net';
@@ -12,14 +13,13 @@ export interface KeyedCertificate {
 }
 
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
-const DAY_MS = 86_400_000;
 const AUTHORITY_DAYS = 20 * 365;
 const LEAF_DAYS = 365;
 // A handheld whose clock runs some days slow should still connect.
 const BACKDATED_DAYS = 30;
 
 function validity(now: number, days: number): { notBefore: Date; notAfter: Date } {
-  return { notBefore: new Date(now - BACKDATED_DAYS * DAY_MS), notAfter: new Date(now + days * DAY_MS) };
+  return { notBefore: new Date(now - BACKDATED_DAYS * DAY), notAfter: new Date(now + days * DAY) };
 }
 
 const makeKeys = (): Promise<webcrypto.CryptoKeyPair> =>

@@ -1,4 +1,4 @@
-import type { CargoType, Voyage } from '../contracts/voyages';
+import type { CargoType, ManifestLine, Voyage } from '../contracts/voyages';
 import { KG_PER_TONNE } from './tally';
 
 export type Measure = 'cars' | 'pieces' | 'tonnes';
@@ -38,6 +38,11 @@ export function progressOf(measure: Measure, tallied: number, expected: number):
     overBy: Math.max(0, done - due) / KG_PER_TONNE,
     percent: due > 0 ? Math.min(100, Math.floor((100 * done) / due)) : null,
   };
+}
+
+/** Nothing is expected of a withdrawn line, so whatever was tallied against it is excess. */
+export function lineProgress({ cargoType, tallied, expectedQty, withdrawn }: ManifestLine): Progress {
+  return progressOf(MEASURE_OF[cargoType], tallied, withdrawn ? 0 : expectedQty);
 }
 
 /** One bar for each kind of cargo that the voyage expects or has tallied. */

@@ -1,5 +1,6 @@
 import type { Correction, Scan } from '../contracts/records';
 import type { LinePlan } from '../contracts/voyages';
+import { namesOneCar } from './cargo';
 import { matchKey } from './matching';
 
 export type TalliedLine = Pick<LinePlan, 'cargoType' | 'vin' | 'chassisNo' | 'withdrawn'>;
@@ -23,7 +24,7 @@ export function carKey(
   lines: LinesById,
 ): string | null {
   const line = lines.get(scan.manifestLineId ?? '');
-  if (line?.cargoType === 'vehicle' && (line.vin ?? line.chassisNo)) return scan.manifestLineId;
+  if (line && namesOneCar(line)) return scan.manifestLineId;
   return scan.codeType === 'vin' ? matchKey(scan.value) : null;
 }
 

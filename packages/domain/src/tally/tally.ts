@@ -18,6 +18,13 @@ export interface Tally {
   byLine: Map<string, number>;
 }
 
+export function emptyTally(): Tally {
+  return {
+    totals: { talliedUnits: 0, talliedPieces: 0, talliedKg: 0, unmanifestedCount: 0 },
+    byLine: new Map(),
+  };
+}
+
 /**
  * What counts. This is the only definition: handhelds run it on what they know, and the server's
  * stored totals always equal it.
@@ -26,10 +33,7 @@ export interface Tally {
  * up independently, so a change can be counted as its own records' tally after less their tally before.
  */
 export function countTally(records: TallyRecords): Tally {
-  const tally: Tally = {
-    totals: { talliedUnits: 0, talliedPieces: 0, talliedKg: 0, unmanifestedCount: 0 },
-    byLine: new Map(),
-  };
+  const tally = emptyTally();
   countScans(records, tally);
   countTickets(records, tally);
   return tally;

@@ -27,6 +27,23 @@ export function witnessReasons(ticket: Weights & Pick<WeighTicket, 'source'>): W
   return reasons;
 }
 
+/** A ticket's status, unless it is void or an earlier ticket has closed its weighing. */
+export function statusIfUnrivalled(
+  ticket: Weights & Pick<WeighTicket, 'source' | 'witnessUserId'>,
+): WeighTicket['status'] {
+  return ticket.witnessUserId === null && witnessReasons(ticket).length > 0
+    ? 'awaiting-witness'
+    : 'confirmed';
+}
+
+/** When two open weighings are paired, the heavier is the gross, whatever each was saved as. */
+export function asGrossAndTare<Pass extends { kg: number }>(
+  one: Pass,
+  other: Pass,
+): { gross: Pass; tare: Pass } {
+  return one.kg >= other.kg ? { gross: one, tare: other } : { gross: other, tare: one };
+}
+
 /** How far a tare may stray from the registry's: 200 kg or 2%, whichever is more. */
 export function tareToleranceKg(registryTareKg: number): number {
   return Math.max(200, registryTareKg / 50);

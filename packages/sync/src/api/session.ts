@@ -20,7 +20,7 @@ export type SessionState =
       passwordNeeded: boolean;
     };
 
-export interface DeviceSettings {
+interface DeviceSettings {
   deviceId: string;
   serverAddress: string | null;
   /** The last one that signed in, to fill the form with. */

@@ -2,7 +2,7 @@ import {
   netKgOf,
   plateKey,
   reconcile,
-  witnessReasons,
+  statusIfUnrivalled,
   type WeighTicket,
   type WriteKind,
   type WriteRecord,
@@ -95,15 +95,14 @@ function ticketOf(
 ): Omit<WeighTicket, 'userId' | 'deviceId'> {
   const registryTareKg = registryTareOf(post.book, ticket.truckPlate);
   const isRival = post.book.shelf.weighings.get(ticket.weighingId ?? '')?.status === 'closed';
-  const witnessed = witnessUserId !== null || witnessReasons(ticket).length === 0;
-  const standing = witnessed ? 'confirmed' : 'awaiting-witness';
+
   return {
     ...ticket,
     ticketNo,
     netKg: netKgOf(ticket),
     registryTareKg,
     witnessUserId,
-    status: isRival ? 'rival' : standing,
+    status: isRival ? 'rival' : statusIfUnrivalled({ ...ticket, witnessUserId }),
     flags: reconcile({ ...ticket, registryTareKg }),
   };
 }

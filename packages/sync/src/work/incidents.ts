@@ -1,3 +1,4 @@
+import { isOpenHold } from '@port-tally/domain';
 import { DeviceRefusal } from '../api/failures';
 import type { IncidentDraft, IncidentFields, Incidents, IncidentView, PinEntry } from '../api/quay';
 import { requirePost, type Core, type Post } from '../core';
@@ -52,7 +53,7 @@ async function submit(turn: Turn, draftId: string): Promise<IncidentView> {
 async function release(core: Core, id: string, entry: PinEntry): Promise<void> {
   const { book } = requirePost(core);
   const hold = book.shelf.incidents.get(id);
-  if (hold?.category !== 'hold' || hold.status !== 'open') throw new DeviceRefusal('unknown-record');
+  if (!hold || !isOpenHold(hold)) throw new DeviceRefusal('unknown-record');
   const { witnessId, witnessUserId } = await checkPin(core, entry, { kind: 'release', id });
   await takeTurn(core, ({ capture }) =>
     capture({
@@ -67,8 +68,7 @@ async function release(core: Core, id: string, entry: PinEntry): Promise<void> {
 async function close(turn: Turn, id: string, note: string): Promise<void> {
   requireSupervisor(turn);
   const incident = found(turn.book.shelf.incidents.get(id));
-  if (incident.category === 'hold' && incident.status === 'open')
-    throw new DeviceRefusal('hold-needs-release');
+  if (isOpenHold(incident)) throw new DeviceRefusal('hold-needs-release');
   await turn.capture({
     writes: [{ kind: 'incident-close', record: { id, note } }],
     label: turn.book.labelOf(incident),

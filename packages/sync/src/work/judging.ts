@@ -1,8 +1,8 @@
-import { hasValidCheckDigit, type LinePlan, type Scan } from '@port-tally/domain';
+import type { LinePlan, Scan } from '@port-tally/domain';
 import type { ConfirmPrompt, PendingScan, ScanOutcome } from '../api/scanning';
 import type { Post } from '../core';
 import { found, type Turn } from './capture';
-import { viewLine, viewScan } from './views';
+import { passesCheckDigit, viewLine, viewScan } from './views';
 
 export function placeOf({ site, voyage, shift }: Post): Pick<Scan, 'siteId' | 'voyageId' | 'shiftId'> {
   return { siteId: site.id, voyageId: voyage.id, shiftId: shift.id };
@@ -52,12 +52,12 @@ function promptFor(post: Post, pending: PendingScan): ConfirmPrompt | null {
   }
 
   if (line || earlier || answered.includes('unmanifested')) return null;
-  const checkDigitOk = pending.codeType !== 'vin' || hasValidCheckDigit(pending.value);
-  return { kind: 'unmanifested', pending, checkDigitOk };
+  return { kind: 'unmanifested', pending, checkDigitOk: passesCheckDigit(pending) };
 }
 
 function record(turn: Turn, pending: PendingScan): Promise<void> {
   const { id, codeType, value, entry, quantity, line, answered } = pending;
+  const isCar = turn.book.index.isCar(cargoOf(pending));
   const rescan = answered.includes('duplicate') ? 'rescan' : undefined;
   const scan = {
     id,
@@ -67,8 +67,8 @@ function record(turn: Turn, pending: PendingScan): Promise<void> {
     entry: entry === 'hardware' ? undefined : entry,
     value,
     // A car's number settles its line, here and on the server.
-    manifestLineId: turn.book.index.isCar(cargoOf(pending)) ? undefined : line?.id,
-    quantity: quantity === 1 || turn.book.index.isCar(cargoOf(pending)) ? undefined : quantity,
+    manifestLineId: isCar ? undefined : line?.id,
+    quantity: quantity === 1 || isCar ? undefined : quantity,
     confirmed: answered.includes('hold') ? 'hold' : rescan,
   } as const;
   return turn.capture({ writes: [{ kind: 'scan', record: scan }], label: value || line?.description });

@@ -4,6 +4,7 @@ import type { Photos } from '../api/scanning';
 import { postOf, type Core, type Post } from '../core';
 import { notSaved } from '../runtime/runtime';
 import { found, takeTurn } from './capture';
+import { draftsAt } from './incidents';
 
 /** Puts a photo in the locker, before anything names it. Call during a turn. */
 export async function sealPhoto(
@@ -20,10 +21,10 @@ export async function sealPhoto(
 }
 
 /** The locker also holds other sites' photos, which this clerk may not see. */
-function isOfVoyage({ book: { shelf }, store, voyage }: Post, photoId: string): boolean {
-  const drafts = store.notes.drafts[voyage.id] ?? [];
+function isOfVoyage(post: Post, photoId: string): boolean {
+  const { shelf } = post.book;
   const parents = [
-    ...drafts,
+    ...draftsAt(post),
     ...shelf.incidents.values(),
     ...shelf.tickets.values(),
     ...shelf.scans.values(),

@@ -1,4 +1,11 @@
-import { byCaptureTime, labelSchema, readCode, type LinePlan, type Scan } from '@port-tally/domain';
+import {
+  byCaptureTime,
+  emptyTally,
+  labelSchema,
+  type LinePlan,
+  readCode,
+  type Scan,
+} from '@port-tally/domain';
 import { DeviceRefusal } from '../api/failures';
 import type {
   CorrectionInput,
@@ -17,10 +24,7 @@ import { mayCorrect, requireMayCorrect } from './rights';
 import { searchLines, searchScans } from './search';
 import { liveAtPost, viewLine, viewScan, viewScans, viewTally } from './views';
 
-const NO_TALLY: VoyageTally = {
-  totals: { talliedUnits: 0, talliedPieces: 0, talliedKg: 0, unmanifestedCount: 0 },
-  progress: [],
-};
+const NO_TALLY: VoyageTally = { totals: emptyTally().totals, progress: [] };
 
 async function scanPayload(
   core: Core,

@@ -1,13 +1,12 @@
 import {
   byCaptureTime,
   hasValidCheckDigit,
-  inLineUnits,
-  MEASURE_OF,
-  progressOf,
-  voyageProgress,
   type Incident,
+  inLineUnits,
   type LinePlan,
+  lineProgress,
   type Scan,
+  voyageProgress,
 } from '@port-tally/domain';
 import type { Live } from '../api/live';
 import type { IncidentView, TicketView, WeighingView } from '../api/quay';
@@ -25,6 +24,11 @@ export function liveAtPost<Value>(
     const post = postOf(core);
     return post ? compute(post) : otherwise;
   });
+}
+
+/** Only a VIN has a check digit to fail. */
+export function passesCheckDigit({ codeType, value }: Pick<Scan, 'codeType' | 'value'>): boolean {
+  return codeType !== 'vin' || hasValidCheckDigit(value);
 }
 
 // An unchanged record keeps its view, so that a long list redraws only the rows that changed.
@@ -48,7 +52,7 @@ export function viewScan({ book, store }: Post, stored: Scan): ScanView {
   ) {
     return known;
   }
-  const checkDigitOk = scan.codeType !== 'vin' || hasValidCheckDigit(scan.value);
+  const checkDigitOk = passesCheckDigit(scan);
   const view = { ...scan, line, driverName, voided, checkDigitOk, syncState };
   scanViews.set(scan, view);
   return view;
@@ -63,8 +67,7 @@ export function viewLine({ book }: Post, line: LinePlan): LineView {
   const held = book.holdOn(line.id) !== undefined;
   const known = lineViews.get(line);
   if (known?.progress.tallied === tallied && known.held === held) return known;
-  const progress = progressOf(MEASURE_OF[line.cargoType], tallied, line.withdrawn ? 0 : line.expectedQty);
-  const view = { ...line, progress, held };
+  const view = { ...line, progress: lineProgress({ ...line, tallied }), held };
   lineViews.set(line, view);
   return view;
 }

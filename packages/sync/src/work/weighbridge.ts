@@ -1,4 +1,10 @@
-import { pageOf, pinHolderSchema, type WeighTicket, type Witnessed } from '@port-tally/domain';
+import {
+  asGrossAndTare,
+  pageOf,
+  pinHolderSchema,
+  type WeighTicket,
+  type Witnessed,
+} from '@port-tally/domain';
 import { DeviceRefusal } from '../api/failures';
 import type { PinEntry, TicketInput, TicketView, Weighbridge, Weight } from '../api/quay';
 import { postOf, requirePost, type Core } from '../core';
@@ -68,7 +74,7 @@ async function pair(core: Core, weighingId: string, otherId: string, entry?: Pin
   const open = openWeighings(post);
   const first = found(open.find(({ id }) => id === weighingId));
   const other = found(open.find(({ id }) => id === otherId));
-  const [gross, tare] = first.kg >= other.kg ? [first, other] : [other, first];
+  const { gross, tare } = asGrossAndTare(first, other);
   return saveTicket(core, { truckPlate: first.truckPlate, gross, tare, weighingId }, entry, otherId);
 }
 

@@ -1,4 +1,4 @@
-import type { DescribedEvent } from '@port-tally/domain';
+import { type DescribedEvent, MINUTE } from '@port-tally/domain';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTimestamp, formatWhen, joinFacts } from '@/shared/lib/format';
@@ -9,7 +9,7 @@ import { lookOfAction, lookOfMark } from './event-look';
 import { deviceOfEvent, wordsOfEvent } from './event-words';
 
 /** Work that took longer than this to reach the server says when it did. */
-const NOTABLE_DELAY_MS = 5 * 60_000;
+const NOTABLE_DELAY_MS = 5 * MINUTE;
 
 interface EventStepProps {
   event: DescribedEvent;

@@ -1,15 +1,15 @@
-import type {
-  Correction,
-  DescribedEvent,
-  EventContext,
-  Incident,
-  Scan,
-  Weighing,
-  WeighTicket,
+import {
+  type Correction,
+  type DescribedEvent,
+  type EventContext,
+  type Incident,
+  lineCode,
+  type Scan,
+  type Weighing,
+  type WeighTicket,
 } from '@port-tally/domain';
 import { i18n } from '@/shared/i18n';
 import { formatCount, formatKg, joinFacts } from '@/shared/lib/format';
-import { lineCode } from '../stored-voyage/cargo-words';
 
 interface EventWords {
   /** The cargo's code, or the truck's plate. */

@@ -1,8 +1,8 @@
-import { readCode } from '@port-tally/domain';
+import { lineCode, readCode } from '@port-tally/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { scanLabel } from '@/entities/scan';
-import { CargoCode, lineCode } from '@/entities/stored-voyage';
+import { CargoCode } from '@/entities/stored-voyage';
 import { handheld } from '@/shared/api';
 import { signal } from '@/shared/device/feedback';
 import { useScanner } from '@/shared/device/scanner';

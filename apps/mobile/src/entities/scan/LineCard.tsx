@@ -1,8 +1,7 @@
-import type { Progress } from '@port-tally/domain';
+import { lineCode, type Progress } from '@port-tally/domain';
 import type { LineView } from '@port-tally/sync';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { lineCode } from '@/entities/stored-voyage';
 import { formatCount } from '@/shared/lib/format';
 import { Card, Column, ProgressBar, Row, StatusBadge, Text } from '@/shared/ui';
 import { isCountedLine, progressText } from './cargo-words';

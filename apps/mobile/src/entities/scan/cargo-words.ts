@@ -1,4 +1,4 @@
-import type { LinePlan, Measure, Progress } from '@port-tally/domain';
+import { type LinePlan, type Measure, namesOneCar, type Progress } from '@port-tally/domain';
 import type { ScanView } from '@port-tally/sync';
 import { i18n } from '@/shared/i18n';
 import { formatCount, joinFacts } from '@/shared/lib/format';
@@ -38,9 +38,8 @@ export function scanCaption(scan: ScanView): string {
   );
 }
 
-/** False for a line that names one car, which is tallied once and has no quantity. */
 export function isCountedLine(line: LinePlan): boolean {
-  return !(line.cargoType === 'vehicle' && (line.vin ?? line.chassisNo));
+  return !namesOneCar(line);
 }
 
 export function isCountedCargo({ codeType, line }: Cargo): boolean {

@@ -1,4 +1,4 @@
-import { isVin, type ManifestLine, MEASURE_OF, progressOf } from '@port-tally/domain';
+import { isVin, lineProgress, type ManifestLine } from '@port-tally/domain';
 import type { TypeStep } from '@port-tally/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,11 +18,7 @@ export function CargoCode({ code, step = 'strong' }: { code: string; step?: Type
 
 export function LineStatus({ line }: { line: ManifestLine }): ReactNode {
   const { t } = useTranslation('voyage');
-  const { measure, remaining, overBy } = progressOf(
-    MEASURE_OF[line.cargoType],
-    line.tallied,
-    line.expectedQty,
-  );
+  const { measure, remaining, overBy } = lineProgress(line);
   if (line.withdrawn) return <StatusBadge tone="warning" icon="close-circle" label={t('cargo.withdrawn')} />;
   if (line.tallied === 0) return <StatusBadge tone="neutral" label={t('cargo.untallied')} />;
   if (overBy > 0)

@@ -1,4 +1,4 @@
-export { formatAmount, lineCode } from './cargo-words';
+export { formatAmount } from './cargo-words';
 export { CargoCode, LineStatus } from './LineParts';
 export { showManifest, showVoyage } from './show-voyage';
 export { VoyageBars } from './VoyageBars';

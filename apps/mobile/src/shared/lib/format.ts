@@ -1,8 +1,8 @@
+import { KG_PER_TONNE, MINUTE } from '@port-tally/domain';
 import { format } from 'date-fns/format';
 import { i18n } from '../i18n';
 import { type Moment, siteWallClock } from './site-time';
 
-const MINUTE_MS = 60_000;
 const figures = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 3 });
 
 function inSiteZone(pattern: string): (at: Moment, timeZone: string) => string {
@@ -22,7 +22,7 @@ export function formatWhen(at: Moment, timeZone: string, now: Moment = Date.now(
 }
 
 function formatDuration(ms: number): string {
-  const allMinutes = Math.floor(Math.max(0, ms) / MINUTE_MS);
+  const allMinutes = Math.floor(Math.max(0, ms) / MINUTE);
   const hours = Math.floor(allMinutes / 60);
   const minutes = allMinutes % 60;
   if (hours >= 48) return i18n.t('duration.days', { days: Math.floor(hours / 24) });
@@ -33,7 +33,7 @@ function formatDuration(ms: number): string {
 /** A moment ahead of `now`, as a fast clock gives, reads "just now". */
 export function formatAge(at: Moment, now: Moment = Date.now()): string {
   const ms = new Date(now).getTime() - new Date(at).getTime();
-  return ms < MINUTE_MS ? i18n.t('age.now') : i18n.t('age.past', { duration: formatDuration(ms) });
+  return ms < MINUTE ? i18n.t('age.now') : i18n.t('age.past', { duration: formatDuration(ms) });
 }
 
 export function formatCount(count: number): string {
@@ -50,7 +50,7 @@ export function formatTonnes(tonnes: number): string {
 }
 
 export function formatKgAsTonnes(kg: number): string {
-  return formatTonnes(kg / 1000);
+  return formatTonnes(kg / KG_PER_TONNE);
 }
 
 /** Short facts on one line. Those that are absent leave no gap. */

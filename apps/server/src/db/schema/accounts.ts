@@ -1,5 +1,5 @@
 import type { Role } from '@port-tally/domain';
-import type { Flag } from '../connection';
+import type { Bit } from '../connection';
 import { table, type SchemaStep } from './table';
 
 interface InstallationRow {
@@ -16,7 +16,7 @@ export interface OrganisationRow {
   id: string;
   code: string;
   region: string;
-  active: Flag;
+  active: Bit;
   wrapped_key: Buffer;
   sealed: Buffer;
 }
@@ -36,13 +36,13 @@ export interface UserRow {
   org_id: string;
   id: string;
   role: Role;
-  is_admin: Flag;
-  disabled: Flag;
+  is_admin: Bit;
+  disabled: Bit;
   username_hash: string;
   email_hash: string | null;
   /** Rises with each new password, which tells handhelds to drop an offline sign-in. */
   password_version: number;
-  has_pin: Flag;
+  has_pin: Bit;
   pin_failures: number;
   pin_locked_until: number | null;
   sealed: Buffer;

@@ -1,5 +1,5 @@
 import type { Correction, Incident, Scan, Weighing, WeighTicket } from '@port-tally/domain';
-import type { Flag } from '../connection';
+import type { Bit } from '../connection';
 import { table, type SchemaStep } from './table';
 
 // Captured work. Handhelds choose the ids, so every key starts with the organisation.
@@ -22,7 +22,7 @@ export interface CaptureRow extends RecordRow {
   captured_at: number;
 }
 
-export interface ShiftRow extends RecordRow {
+interface ShiftRow extends RecordRow {
   started_at: number;
   ended_at: number | null;
 }
@@ -39,16 +39,16 @@ export interface ScanRow extends CaptureRow {
   driver_id: string | null;
   photo_ids: string;
   /** Still exactly what its handheld sent, so that handheld need not pull it back. */
-  as_sent: Flag;
+  as_sent: Bit;
 }
 
-export interface CorrectionRow extends CaptureRow {
+interface CorrectionRow extends CaptureRow {
   scan_id: string;
   action: Correction['action'];
   quantity: number | null;
 }
 
-export interface WeighingRow extends CaptureRow {
+interface WeighingRow extends CaptureRow {
   shift_id: string | null;
   plate_hash: string;
   pass: Weighing['pass'];
@@ -57,7 +57,7 @@ export interface WeighingRow extends CaptureRow {
   status: Weighing['status'];
 }
 
-export interface TicketRow extends CaptureRow {
+interface TicketRow extends CaptureRow {
   shift_id: string | null;
   ticket_no_hash: string;
   plate_hash: string;
@@ -74,7 +74,7 @@ export interface TicketRow extends CaptureRow {
   photo_ids: string;
 }
 
-export interface IncidentRow extends Omit<CaptureRow, 'voyage_id'> {
+interface IncidentRow extends Omit<CaptureRow, 'voyage_id'> {
   voyage_id: string | null;
   shift_id: string | null;
   category: Incident['category'];

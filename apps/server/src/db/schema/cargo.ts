@@ -1,9 +1,9 @@
-import type { Flag as RecordFlag, HeldCode, WriteKind, WriteRecord } from '@port-tally/domain';
-import type { Flag } from '../connection';
+import type { Flag, HeldCode, WriteKind, WriteRecord } from '@port-tally/domain';
+import type { Bit } from '../connection';
 import { recordSchema, type RecordTables } from './cargo-records';
 import { table, type SchemaStep } from './table';
 
-export interface DriverRow {
+interface DriverRow {
   org_id: string;
   id: string;
   site_id: string;
@@ -14,7 +14,7 @@ export interface DriverRow {
 }
 
 /** Made with the parent record, so a row without `stored_at` is a photo still on its handheld. */
-export interface PhotoRow {
+interface PhotoRow {
   org_id: string;
   id: string;
   site_id: string;
@@ -47,7 +47,7 @@ export interface HeldWriteRow {
   user_id: string;
   device_id: string;
   code: HeldCode;
-  declined: Flag;
+  declined: Bit;
   captured_at: number;
   received_at: number;
   /** The audit event that held it, which keeps each device's order. */
@@ -60,7 +60,7 @@ export interface ExceptionRow {
   id: string;
   site_id: string;
   voyage_id: string;
-  kind: RecordFlag;
+  kind: Flag;
   entity_type: 'ticket' | 'scan';
   entity_id: string;
   plate_hash: string | null;
@@ -73,7 +73,7 @@ export interface ExceptionRow {
 }
 
 /** What is known of a handheld's clocks during one launch of the app. */
-export interface LaunchRow {
+interface LaunchRow {
   org_id: string;
   device_id: string;
   launch_hash: string;

@@ -1,5 +1,5 @@
 import type { CargoType, VoyagePlan } from '@port-tally/domain';
-import type { Flag } from '../connection';
+import type { Bit } from '../connection';
 import { table, type SchemaStep } from './table';
 
 export interface VoyageRow {
@@ -35,10 +35,10 @@ export interface ManifestLineRow {
   id: string;
   voyage_id: string;
   position: number;
-  line_no_from_file: Flag;
+  line_no_from_file: Bit;
   cargo_type: CargoType;
   expected_qty: number;
-  withdrawn: Flag;
+  withdrawn: Bit;
   /** Whole cars, pieces or, for bulk, kilograms. */
   tallied: number;
   changed_seq: number;
@@ -58,7 +58,7 @@ export interface TruckRow {
   id: string;
   plate_hash: string;
   registry_tare_kg: number;
-  retired: Flag;
+  retired: Bit;
   changed_seq: number;
   sealed: Buffer;
 }

@@ -1,6 +1,6 @@
 import type { Flag, HeldCode, Write } from '@port-tally/domain';
 import { insertRows, isOneOf } from '../../db/bulk';
-import { toFlag, type Scope } from '../../db/connection';
+import { toBit, type Scope } from '../../db/connection';
 import type { HeldWriteRow } from '../../db/schema/cargo';
 
 /** A write that has passed its schema, with its true time and what was noticed on the way in. */
@@ -82,7 +82,7 @@ export async function listHeldWrites(
     .selectFrom('held_writes')
     .selectAll()
     .where('org_id', '=', scope.orgId)
-    .where('declined', '=', toFlag(filter.declined))
+    .where('declined', '=', toBit(filter.declined))
     .where('seq', '>', filter.afterSeq)
     .where(isOneOf(scope, 'site_id', filter.siteIds))
     .orderBy('seq')
@@ -102,7 +102,7 @@ export function saveHeldWrites(scope: Scope, held: readonly HeldWrite[]): Promis
     user_id: each.userId,
     device_id: each.deviceId,
     code: each.code,
-    declined: toFlag(each.declined),
+    declined: toBit(each.declined),
     captured_at: write.at,
     received_at: each.receivedAt,
     seq: each.seq,

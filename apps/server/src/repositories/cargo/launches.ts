@@ -1,4 +1,4 @@
-import { millisecondsInWeek } from 'date-fns/constants';
+import { DAY } from '@port-tally/domain';
 import { insertRows } from '../../db/bulk';
 import type { Scope } from '../../db/connection';
 
@@ -14,7 +14,7 @@ export interface Launch {
 }
 
 /** Handhelds keep acknowledged writes for a week; after that a launch is rarely heard of again. */
-const KEPT_MS = 2 * millisecondsInWeek;
+const KEPT_MS = 14 * DAY;
 
 /** A launch id is the device's own text, so it is stored as a hash. */
 export function launchHash({ sealer }: Scope, launchId: string): string {

@@ -13,7 +13,7 @@ export const PHOTOS: RecordTable<'photos', Photo> = {
     parentType: row.parent_type,
     parentId: row.parent_id,
     takenAt: toInstant(row.taken_at),
-    storedAt: row.stored_at === null ? null : toInstant(row.stored_at),
+    storedAt: toInstant(row.stored_at),
     contentType: row.content_type,
     remotePath: row.stored_at === null ? null : `/photos/${row.id}`,
   }),

@@ -1,4 +1,5 @@
 import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
+import { byId } from '../../collections';
 import { insertRows, isOneOf } from '../../db/bulk';
 import type { Scope, Tables } from '../../db/connection';
 
@@ -49,6 +50,14 @@ export async function findRecords<Name extends SyncedTable, Item>(
     .where(isOneOf(scope, column, wanted))
     .execute();
   return rows.map((row) => table.fromRow(scope, row as Tables[Name]));
+}
+
+export async function recordsById<Name extends SyncedTable, Item extends { id: string }>(
+  scope: Scope,
+  table: ReadableTable<Name, Item>,
+  ids: Iterable<string>,
+): Promise<Map<string, Item>> {
+  return byId(await findRecords(scope, table, 'id', ids));
 }
 
 export interface Changed<Item> {

@@ -1,5 +1,5 @@
 import type { Correction, Scan } from '@port-tally/domain';
-import { toFlag, type Scope } from '../../db/connection';
+import { toBit, type Scope } from '../../db/connection';
 import type { ScanRow } from '../../db/schema/cargo-records';
 import { codeHash, endingHash } from '../code-hashes';
 import type { RecordTable } from './record-table';
@@ -40,7 +40,7 @@ function toRow(scope: Scope, scan: Scan, changedSeq: number, asSent = false): Sc
     quantity: scan.quantity,
     driver_id: scan.driverId,
     photo_ids: scan.photoIds.join(' '),
-    as_sent: toFlag(asSent),
+    as_sent: toBit(asSent),
     sealed: scope.sealer.seal('scans', scan.id, { value, holdPosition }),
   });
 }

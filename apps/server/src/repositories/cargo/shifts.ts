@@ -17,7 +17,7 @@ export const SHIFTS: RecordTable<'shifts', StoredShift> = {
     voyageId: row.voyage_id,
     deviceId: row.device_id,
     startedAt: toInstant(row.started_at),
-    endedAt: row.ended_at === null ? null : toInstant(row.ended_at),
+    endedAt: toInstant(row.ended_at),
     status: row.ended_at === null ? 'open' : 'closed',
     flags: toList(row.flags),
     ...sealer.open<Pick<Shift, 'handoverNote' | 'counts'>>('shifts', row.id, row.sealed),

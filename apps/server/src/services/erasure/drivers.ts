@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { DAY } from '@port-tally/domain';
 import type { ServerContext } from '../../context';
 import { rewriteTables } from '../../db/scrub';
 import { licenceDigest, STORED_DRIVERS } from '../../repositories/cargo/drivers';
@@ -8,7 +8,7 @@ import { clearDigests, findDriverErasures, saveErasures } from '../../repositori
 import { listNamedDrivers } from '../../repositories/named-drivers';
 import type { AuditedScope } from '../audited';
 
-const DIGEST_KEPT_MS = 30 * millisecondsInDay;
+const DIGEST_KEPT_MS = 30 * DAY;
 const NAMELESS = { name: '', licenceIdHash: '' };
 
 /** Notes that these driver rows are erased, which is how handhelds and the ledger come to know. */

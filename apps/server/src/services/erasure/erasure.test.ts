@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
+import { DAY } from '@port-tally/domain';
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { deriveKey } from '../../keys/cipher';
@@ -12,7 +13,6 @@ import { bodyOf, minutesAgo, openQuay } from '../../test-support/quay';
 import { verifyAuditTrail } from '../audit-check';
 import { keepHouse } from '../housekeeping';
 
-const DAY = 86_400_000;
 let server;
 
 beforeAll(async () => {

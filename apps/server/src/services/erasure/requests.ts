@@ -7,8 +7,7 @@ import { findRequests, saveRequest, type StoredRequest } from '../../repositorie
 import { userNames } from '../../repositories/users';
 import type { UserCaller } from '../access';
 import { audited, type AuditedScope } from '../audited';
-import { encodeCursor, toPage } from '../cursors';
-import { placeOf } from '../paging';
+import { encodeCursor, decodeCursor, toPage } from '../paging';
 import { nameKey } from './people';
 
 async function describe(scope: Scope, requests: StoredRequest[]): Promise<DeletionRequest[]> {
@@ -72,7 +71,11 @@ export async function pageOfRequests(
   { after, limit, ...filter }: DeletionRequestQuery & { userId?: string },
 ): Promise<Page<DeletionRequest>> {
   const scope = await scopeOf(context, caller);
-  const read = await findRequests(scope, { ...filter, beforeSeq: placeOf(context, after), limit: limit + 1 });
+  const read = await findRequests(scope, {
+    ...filter,
+    beforeSeq: decodeCursor(context, after),
+    limit: limit + 1,
+  });
   const { items, next } = toPage(read, limit, ({ lodgedSeq }) => encodeCursor(context, lodgedSeq));
   return { items: await describe(scope, items), next };
 }

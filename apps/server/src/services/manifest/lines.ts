@@ -14,9 +14,8 @@ import { manifestOf, type Manifest } from '../../repositories/manifest-cache';
 import { findLines, readLineCounts, saveLines, withTally } from '../../repositories/manifest-lines';
 import type { Caller } from '../access';
 import { audited, type AuditedScope } from '../audited';
-import { encodeCursor, toPage } from '../cursors';
 import { describeEdit, type Edit } from '../edits';
-import { placeOf } from '../paging';
+import { encodeCursor, decodeCursor, toPage } from '../paging';
 import { rematchVoyage } from '../sync/rematch';
 import { requireNotClosed, voyageFor } from '../voyages';
 
@@ -32,7 +31,7 @@ export async function listLines(
   caller: Caller,
   query: LineQuery,
 ): Promise<Page<ManifestLine>> {
-  const after = placeOf(context, query.after);
+  const after = decodeCursor(context, query.after);
   const key = matchKey(query.search ?? '');
   return readSnapshot(await scopeOf(context, caller), async (scope) => {
     const { placed } = await manifestOf(scope, await voyageFor(scope, caller, query.voyageId, 'read'));

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { manifestRevisionSchema, type ManifestLine, type StoredVoyage } from '@port-tally/domain';
+import { HOUR, type ManifestLine, manifestRevisionSchema, type StoredVoyage } from '@port-tally/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   allOf,
@@ -14,7 +14,7 @@ import {
   succeeded,
   vinNumbered,
 } from '../../test-support/desk';
-import { deskFixture, HOUR, NOW } from '../../test-support/desk-fixture';
+import { deskFixture, NOW } from '../../test-support/desk-fixture';
 
 const desk = deskFixture();
 let voyage: StoredVoyage;

@@ -1,6 +1,6 @@
 import { matchKey, type LineContent } from '@port-tally/domain';
 import type { PlacedLine } from '../../repositories/manifest-lines';
-import { groupBy } from '../reports/links';
+import { groupBy } from '../../collections';
 
 export type IncomingLine = LineContent & Pick<PlacedLine, 'lineNoFromFile'>;
 

@@ -18,30 +18,19 @@ export interface RevisedLine extends Omit<PlacedLine, 'plan' | 'changedSeq'> {
   byLineNumber: boolean;
 }
 
+/** Drops whatever else the object carries, such as a plan's ids. */
 function contentOf(line: LineContent): LineContent {
-  const {
-    lineNo,
-    cargoType,
-    vin,
-    chassisNo,
-    containerNo,
-    mark,
-    billOfLading,
-    port,
-    description,
-    expectedQty,
-  } = line;
   return {
-    lineNo,
-    cargoType,
-    vin,
-    chassisNo,
-    containerNo,
-    mark,
-    billOfLading,
-    port,
-    description,
-    expectedQty,
+    lineNo: line.lineNo,
+    cargoType: line.cargoType,
+    vin: line.vin,
+    chassisNo: line.chassisNo,
+    containerNo: line.containerNo,
+    mark: line.mark,
+    billOfLading: line.billOfLading,
+    port: line.port,
+    description: line.description,
+    expectedQty: line.expectedQty,
   };
 }
 

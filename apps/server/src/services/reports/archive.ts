@@ -1,15 +1,15 @@
 import { TZDate } from '@date-fns/tz';
 import {
-  matchKey,
   type ArchiveFilter,
   type ArchiveQuery,
   type ArchiveTotalsQuery,
+  DAY,
+  matchKey,
   type Page,
   type PeriodTotal,
   type Site,
   type StoredVoyage,
 } from '@port-tally/domain';
-import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { scopeOf, type ServerContext } from '../../context';
 import { found } from '../../failure';
@@ -17,7 +17,7 @@ import { listSites } from '../../repositories/sites';
 import { listVoyagesClosedBetween } from '../../repositories/voyages';
 import { sitesToRead, type Caller } from '../access';
 import { pageByKey } from '../paging';
-import { byId } from './links';
+import { byId } from '../../collections';
 
 interface Archived {
   voyage: StoredVoyage;
@@ -40,8 +40,8 @@ async function readArchive(
   const voyages = await listVoyagesClosedBetween(
     scope,
     siteIds,
-    Date.parse(from) - millisecondsInDay,
-    Date.parse(to) + 2 * millisecondsInDay,
+    Date.parse(from) - DAY,
+    Date.parse(to) + 2 * DAY,
   );
   return voyages
     .map((voyage) => {

@@ -2,6 +2,8 @@ import {
   type CargoList,
   type CargoListQuery,
   type Incident,
+  isOpenHold,
+  lineProgress,
   type ListedCargo,
   type ManifestLine,
   type Scan,
@@ -9,12 +11,13 @@ import {
 import { scopeOf, type ServerContext } from '../../context';
 import { readSnapshot } from '../../db/connection';
 import { findUnmanifestedScans } from '../../repositories/cargo-search';
+import { recordsById } from '../../repositories/cargo/record-table';
 import { SCANS } from '../../repositories/cargo/scans';
 import type { Caller } from '../access';
 import { pageByKey } from '../paging';
 import { voyageFor } from '../voyages';
-import { byId, idsIn, linked, recordsById } from './links';
-import { isOpenHold, lineProgress, readVoyageCargo, shortfallOn } from './voyage-cargo';
+import { byId, idsIn, linked } from '../../collections';
+import { readVoyageCargo, shortfallOn } from './voyage-cargo';
 
 /** `key` orders the list: lines as on the manifest, records by capture time. */
 type Entry = ListedCargo & { key: string };

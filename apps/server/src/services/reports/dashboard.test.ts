@@ -1,8 +1,8 @@
-import { dashboardSchema, type StoredVoyage } from '@port-tally/domain';
+import { dashboardSchema, HOUR, type StoredVoyage } from '@port-tally/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { carLines, openVoyage, ShiftWork, succeeded } from '../../test-support/desk';
-import { deskFixture, HOUR, NOW } from '../../test-support/desk-fixture';
+import { deskFixture, NOW } from '../../test-support/desk-fixture';
 
 const desk = deskFixture();
 const dashboard = async (query = '') =>

@@ -1,11 +1,11 @@
 import {
+  type Dashboard,
+  HOUR,
   LIMITS,
+  type OperatorActivity,
   plateKey,
   THROUGHPUT_HOURS,
-  type Dashboard,
-  type OperatorActivity,
 } from '@port-tally/domain';
-import { millisecondsInHour } from 'date-fns/constants';
 import { scopeOf, type ServerContext } from '../../context';
 import { readSnapshot, type Scope } from '../../db/connection';
 import { toInstant } from '../../db/times';
@@ -21,12 +21,12 @@ import { userNames } from '../../repositories/users';
 import { listVoyagesBefore } from '../../repositories/voyages';
 import { sitesToRead, type Caller } from '../access';
 import { readSubjects } from './exceptions';
-import { groupBy, linked } from './links';
+import { groupBy, linked } from '../../collections';
 
 const EXCEPTIONS_SHOWN = 100;
 
 function ratePerHour({ scans, tickets, firstAt, lastAt }: CaptureSum): number {
-  const hours = Math.max(1, (lastAt - firstAt) / millisecondsInHour);
+  const hours = Math.max(1, (lastAt - firstAt) / HOUR);
   return Math.round((10 * (scans + tickets)) / hours) / 10;
 }
 
@@ -93,7 +93,7 @@ export async function readDashboard(
   const now = context.clock.now();
   const hours = Array.from(
     { length: THROUGHPUT_HOURS },
-    (_, back) => startOfUtcHour(now) - back * millisecondsInHour,
+    (_, back) => startOfUtcHour(now) - back * HOUR,
   ).reverse();
 
   return readSnapshot(await scopeOf(context, caller), async (scope) => {

@@ -4,6 +4,7 @@ import { listApiKeys } from '../../repositories/api-keys';
 import { DRIVERS } from '../../repositories/cargo/drivers';
 import { INCIDENTS } from '../../repositories/cargo/incidents';
 import { PHOTOS } from '../../repositories/cargo/photos';
+import { recordsById } from '../../repositories/cargo/record-table';
 import { CORRECTIONS, SCANS } from '../../repositories/cargo/scans';
 import { TICKETS, WEIGHINGS } from '../../repositories/cargo/weights';
 import { findDevices } from '../../repositories/devices';
@@ -11,7 +12,7 @@ import { findLines } from '../../repositories/manifest-lines';
 import { listSites } from '../../repositories/sites';
 import { userNames } from '../../repositories/users';
 import { findVoyages } from '../../repositories/voyages';
-import { byId, idsIn, linked, recordsById } from './links';
+import { byId, idsIn, linked } from '../../collections';
 
 type Cargo = Pick<
   EventContext,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { eventPageSchema } from '@port-tally/domain';
+import { eventPageSchema, HOUR } from '@port-tally/domain';
 import { expect, it } from 'vitest';
 import type { TestClient } from '../../test-support';
 import { carLines, openVoyage, ShiftWork, succeeded, vinNumbered } from '../../test-support/desk';
-import { deskFixture, HOUR, NOW } from '../../test-support/desk-fixture';
+import { deskFixture, NOW } from '../../test-support/desk-fixture';
 
 const desk = deskFixture();
 const read = async (client: TestClient, query: string) =>

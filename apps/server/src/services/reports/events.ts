@@ -7,8 +7,7 @@ import { eventId } from '../../keys/audit-chain';
 import { latestSeq } from '../../repositories/audit';
 import { readFeed } from '../../repositories/event-feed';
 import { sitesToRead, type Caller } from '../access';
-import { encodeCursor, toPage } from '../cursors';
-import { placeOf } from '../paging';
+import { encodeCursor, decodeCursor, toPage } from '../paging';
 import { describeEvents } from './event-context';
 
 export function toAuditEvent(row: AuditEventRow): AuditEvent {
@@ -37,7 +36,7 @@ export async function readEvents(
   const siteIds = sitesToRead(caller, query.siteId);
   const seesAll = caller.kind === 'user' && caller.role === 'manager' && !query.siteId;
   const scope = await scopeOf(context, caller);
-  const afterSeq = placeOf(context, query.since);
+  const afterSeq = decodeCursor(context, query.since);
   // Everything up to here is committed, so no earlier number can turn up behind the cursor.
   const lastSeq = await latestSeq(scope);
   if (afterSeq > lastSeq) throw new Failure('cursor_expired');

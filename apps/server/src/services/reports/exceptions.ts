@@ -2,6 +2,7 @@ import type { ExceptionQuery, Page, RaisedException, Resolution } from '@port-ta
 import { scopeOf, type ServerContext } from '../../context';
 import type { Scope } from '../../db/connection';
 import { Failure } from '../../failure';
+import { recordsById } from '../../repositories/cargo/record-table';
 import { SCANS } from '../../repositories/cargo/scans';
 import { TICKETS } from '../../repositories/cargo/weights';
 import {
@@ -12,9 +13,8 @@ import {
 } from '../../repositories/exceptions';
 import { requireSite, sitesToRead, type Caller, type UserCaller } from '../access';
 import { audited } from '../audited';
-import { encodeCursor, toPage } from '../cursors';
-import { placeOf } from '../paging';
-import { groupBy, linked, recordsById } from './links';
+import { encodeCursor, decodeCursor, toPage } from '../paging';
+import { groupBy, linked } from '../../collections';
 
 /** The ticket or scan behind each id, in the order given. */
 export async function readSubjects(
@@ -39,7 +39,7 @@ export async function listExceptions(
   const filter = {
     siteIds: sitesToRead(caller, siteId),
     status,
-    beforeSeq: placeOf(context, after),
+    beforeSeq: decodeCursor(context, after),
     limit: limit + 1,
   };
   const page = toPage(await listExceptionSubjects(scope, filter), limit, ({ seq }) =>

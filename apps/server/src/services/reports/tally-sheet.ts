@@ -1,6 +1,8 @@
 import {
-  KG_PER_TONNE,
   type Incident,
+  isOpenHold,
+  KG_PER_TONNE,
+  lineProgress,
   type ManifestLine,
   type Progress,
   type Scan,
@@ -14,15 +16,8 @@ import { SCANS } from '../../repositories/cargo/scans';
 import { userNames } from '../../repositories/users';
 import type { Caller } from '../access';
 import { voyageFor } from '../voyages';
-import { byId, groupBy, idsIn, linked } from './links';
-import {
-  isOpenHold,
-  lineProgress,
-  readVoyageCargo,
-  shortfallOn,
-  type Shortfall,
-  type VoyageCargo,
-} from './voyage-cargo';
+import { byId, groupBy, idsIn, linked } from '../../collections';
+import { readVoyageCargo, type Shortfall, shortfallOn, type VoyageCargo } from './voyage-cargo';
 
 interface Row {
   cargo: Partial<ManifestLine>;

@@ -1,8 +1,8 @@
-import { traceSchema, type Witnessed } from '@port-tally/domain';
+import { HOUR, traceSchema, type Witnessed } from '@port-tally/domain';
 import { beforeEach, expect, it } from 'vitest';
 import { TEST_PIN, type TestClient } from '../../test-support';
 import { carLines, linesOf, openVoyage, ShiftWork, succeeded, vinNumbered } from '../../test-support/desk';
-import { deskFixture, HOUR, NOW } from '../../test-support/desk-fixture';
+import { deskFixture, NOW } from '../../test-support/desk-fixture';
 
 const desk = deskFixture();
 let shift: ShiftWork;

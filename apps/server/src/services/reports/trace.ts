@@ -11,7 +11,7 @@ import type { Caller } from '../access';
 import { truckWithPlate } from '../trucks';
 import { describeEvents } from './event-context';
 import { toAuditEvent } from './events';
-import { idsIn } from './links';
+import { idsIn } from '../../collections';
 
 /** For each look-up. Far more than one car gathers, and a few days of a shuttle truck. */
 const NEWEST_RECORDS = 50;

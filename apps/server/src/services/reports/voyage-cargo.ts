@@ -2,15 +2,13 @@ import {
   byCaptureTime,
   carKey,
   countTally,
-  MEASURE_OF,
-  progressOf,
-  standingScans,
-  voyageProgress,
-  type Progress,
   type Incident,
+  lineProgress,
   type ManifestLine,
   type Scan,
+  standingScans,
   type StoredVoyage,
+  voyageProgress,
 } from '@port-tally/domain';
 import type { Scope } from '../../db/connection';
 import { INCIDENTS } from '../../repositories/cargo/incidents';
@@ -18,7 +16,7 @@ import { findRecords } from '../../repositories/cargo/record-table';
 import { CORRECTIONS } from '../../repositories/cargo/scans';
 import { manifestOf } from '../../repositories/manifest-cache';
 import { readLineCounts, withTally } from '../../repositories/manifest-lines';
-import { groupBy } from './links';
+import { groupBy } from '../../collections';
 
 export interface VoyageCargo {
   /** In manifest order. */
@@ -63,19 +61,10 @@ export async function readVoyageCargo(
   };
 }
 
-/** Nothing is expected of a withdrawn line, so whatever was tallied against it is excess. */
-export function lineProgress({ cargoType, tallied, expectedQty, withdrawn }: ManifestLine): Progress {
-  return progressOf(MEASURE_OF[cargoType], tallied, withdrawn ? 0 : expectedQty);
-}
-
 export type Shortfall = (line: ManifestLine) => number;
 
 export function shortfallOn(voyage: StoredVoyage): Shortfall {
   // A ticket need not name its line, so a bulk line is never shown shorter than the voyage as a whole.
   const tonnesLeft = voyageProgress(voyage).find(({ measure }) => measure === 'tonnes')?.remaining ?? 0;
   return (line) => Math.min(lineProgress(line).remaining, line.cargoType === 'bulk' ? tonnesLeft : Infinity);
-}
-
-export function isOpenHold({ category, status }: Incident): boolean {
-  return category === 'hold' && status === 'open';
 }

@@ -1,8 +1,14 @@
-import { cargoListSchema, dashboardSchema, type ListedCargo, type StoredVoyage } from '@port-tally/domain';
+import {
+  cargoListSchema,
+  dashboardSchema,
+  HOUR,
+  type ListedCargo,
+  type StoredVoyage,
+} from '@port-tally/domain';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { allOf, carLines, openVoyage, ShiftWork, succeeded, vinNumbered } from '../../test-support/desk';
-import { deskFixture, HOUR, NOW } from '../../test-support/desk-fixture';
+import { deskFixture, NOW } from '../../test-support/desk-fixture';
 
 const desk = deskFixture();
 

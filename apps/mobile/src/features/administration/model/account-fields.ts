@@ -7,7 +7,7 @@ import { i18n } from '@/shared/i18n';
 import { loneSite, siteChoices } from './site-choices';
 
 /** "new-password" stops a browser from filling in the administrator's own. */
-export const SECRET_KEYBOARD = {
+const SECRET_KEYBOARD = {
   secureTextEntry: true,
   autoCapitalize: 'none',
   autoComplete: 'new-password',

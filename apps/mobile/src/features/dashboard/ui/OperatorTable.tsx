@@ -1,4 +1,4 @@
-import type { OperatorActivity } from '@port-tally/domain';
+import { MINUTE, type OperatorActivity } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
@@ -6,7 +6,7 @@ import { formatAge, formatCount, formatWhen } from '@/shared/lib/format';
 import { Column, EmptyNotice, PagedTable, StatusBadge, type TableColumn, Text } from '@/shared/ui';
 
 /** A handheld silent for this long is probably below deck, with work that the figures lack. */
-const OUT_OF_TOUCH_MS = 15 * 60_000;
+const OUT_OF_TOUCH_MS = 15 * MINUTE;
 const LOW_BATTERY = 0.2;
 
 function QueueState({ queueLength, refusedCount }: OperatorActivity): ReactNode {

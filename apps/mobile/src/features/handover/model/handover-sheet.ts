@@ -10,7 +10,7 @@ import type { Tone } from '@port-tally/tokens';
 import { i18n } from '@/shared/i18n';
 import { formatCount, formatDateTime, formatKg, formatKgAsTonnes, joinFacts } from '@/shared/lib/format';
 
-export interface SheetEntry {
+interface SheetEntry {
   id: string;
   subject: string;
   facts: string;

@@ -1,7 +1,7 @@
-import type { LineContent } from '@port-tally/domain';
+import { lineCode, type LineContent } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CargoCode, lineCode } from '@/entities/stored-voyage';
+import { CargoCode } from '@/entities/stored-voyage';
 import { joinFacts } from '@/shared/lib/format';
 import { Column, Text } from '@/shared/ui';
 

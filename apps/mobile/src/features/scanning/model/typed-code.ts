@@ -1,6 +1,5 @@
-import { matchKey } from '@port-tally/domain';
+import { lineCode, matchKey } from '@port-tally/domain';
 import type { LineView } from '@port-tally/sync';
-import { lineCode } from '@/entities/stored-voyage';
 
 /** Fewer characters than this end too many VINs to be trusted with no look at the list. */
 const SHORTEST_ENDING = 4;

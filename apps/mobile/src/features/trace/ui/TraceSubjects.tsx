@@ -1,8 +1,8 @@
-import type { Trace } from '@port-tally/domain';
+import { lineCode, type Trace } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CargoCode, lineCode, LineStatus, showVoyage } from '@/entities/stored-voyage';
+import { CargoCode, LineStatus, showVoyage } from '@/entities/stored-voyage';
 import { formatKg, joinFacts } from '@/shared/lib/format';
 import { Button, Column, Row, SummaryCard, Text, usePager } from '@/shared/ui';
 

@@ -1,6 +1,12 @@
-import { type CargoListKind, type ListedCargo, type ManifestLine, MEASURE_OF } from '@port-tally/domain';
+import {
+  type CargoListKind,
+  lineCode,
+  type ListedCargo,
+  type ManifestLine,
+  MEASURE_OF,
+} from '@port-tally/domain';
 import type { ReactNode } from 'react';
-import { CargoCode, formatAmount, lineCode, LineStatus } from '@/entities/stored-voyage';
+import { CargoCode, formatAmount, LineStatus } from '@/entities/stored-voyage';
 import { TraceButton } from '@/entities/trace-query';
 import { i18n } from '@/shared/i18n';
 import { formatCount, formatWhen } from '@/shared/lib/format';

@@ -23,8 +23,7 @@ interface Entries extends WeighDraft {
 }
 
 /** The steps after Save. Each holds its own copy of the ticket, so what is witnessed is what was shown. */
-export type SaveStep =
-  { kind: 'reversed' | 'witness'; ticket: TicketInput } | { kind: 'saved'; ticketId: string };
+type SaveStep = { kind: 'reversed' | 'witness'; ticket: TicketInput } | { kind: 'saved'; ticketId: string };
 
 export interface WeighForm {
   entries: Entries;

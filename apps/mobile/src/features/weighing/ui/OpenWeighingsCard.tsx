@@ -1,4 +1,4 @@
-import type { Weighing } from '@port-tally/domain';
+import { asGrossAndTare, type Weighing } from '@port-tally/domain';
 import type { PinEntry } from '@port-tally/sync';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ type Pair = [Weighing, Weighing];
 
 function PairDialog({ pair: [one, other], onClose }: { pair: Pair; onClose: () => void }): ReactNode {
   const { t } = useTranslation('weighing', { keyPrefix: 'open' });
-  const [gross, tare] = one.kg >= other.kg ? [one, other] : [other, one];
+  const { gross, tare } = asGrossAndTare(one, other);
   const words = witnessWords({ truckPlate: one.truckPlate, gross, tare });
 
   async function pair(entry?: PinEntry): Promise<void> {

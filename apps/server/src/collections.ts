@@ -1,6 +1,3 @@
-import type { Scope } from '../../db/connection';
-import { findRecords, type ReadableTable, type SyncedTable } from '../../repositories/cargo/record-table';
-
 type Link = string | null | undefined;
 
 /** The distinct ids that some items link to. */
@@ -27,12 +24,4 @@ export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => Lin
     else groups.set(key, [item]);
   }
   return groups;
-}
-
-export async function recordsById<Name extends SyncedTable, Item extends { id: string }>(
-  scope: Scope,
-  table: ReadableTable<Name, Item>,
-  ids: Iterable<string>,
-): Promise<Map<string, Item>> {
-  return byId(await findRecords(scope, table, 'id', ids));
 }

@@ -16,20 +16,18 @@ import {
 } from '@port-tally/domain';
 import { z } from 'zod';
 import { defineRoute, idParams, type Route } from '../http/route';
-import { ADMINS_ONLY, MANAGERS } from '../services/access';
 import { resetPassword } from '../services/accounts';
 import { issueApiKey, readApiKeys, revokeApiKey } from '../services/api-keys';
 import { pageOfDevices, setDeviceRevoked } from '../services/devices';
 import { changeAccount, createAccount, pageOfAccounts, setPin } from '../services/user-admin';
+import { ADMINS_ONLY, MANAGERS_ONLY } from './policies';
 
-const managers = { roles: MANAGERS };
-
-export const adminRoutes: Route[] = [
+export const administrationRoutes: Route[] = [
   defineRoute({
     method: 'GET',
     path: '/users',
     summary: "The organisation's accounts",
-    access: managers,
+    access: MANAGERS_ONLY,
     query: pageQuerySchema.extend({ siteId: idSchema.optional() }),
     reply: pageOf(accountSchema),
     handle: ({ context, caller, query }) => pageOfAccounts(context, caller, query),
@@ -48,7 +46,7 @@ export const adminRoutes: Route[] = [
     method: 'PATCH',
     path: '/users/:id',
     summary: "Change an account's names, role or sites, or disable it",
-    access: managers,
+    access: MANAGERS_ONLY,
     params: idParams,
     body: accountChangeSchema,
     reply: accountSchema,
@@ -67,7 +65,7 @@ export const adminRoutes: Route[] = [
     method: 'PUT',
     path: '/users/:id/pin',
     summary: 'Set or remove a supervisor PIN',
-    access: managers,
+    access: MANAGERS_ONLY,
     params: idParams,
     body: pinChangeSchema,
     reply: accountSchema,
@@ -77,7 +75,7 @@ export const adminRoutes: Route[] = [
     method: 'GET',
     path: '/devices',
     summary: 'Every device that has signed in',
-    access: managers,
+    access: MANAGERS_ONLY,
     query: pageQuerySchema,
     reply: pageOf(knownDeviceSchema),
     handle: ({ context, caller, query }) => pageOfDevices(context, caller, query),
@@ -86,7 +84,7 @@ export const adminRoutes: Route[] = [
     method: 'PATCH',
     path: '/devices/:id',
     summary: 'Revoke a device, or take it back into use',
-    access: managers,
+    access: MANAGERS_ONLY,
     params: z.object({ id: deviceIdSchema }),
     body: deviceChangeSchema,
     reply: knownDeviceSchema,

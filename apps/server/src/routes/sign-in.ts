@@ -13,12 +13,12 @@ import {
 } from '@port-tally/domain';
 import { z } from 'zod';
 import { defineRoute, type Route } from '../http/route';
-import { EVERY_ROLE } from '../services/access';
 import { checkHealth } from '../services/health';
 import { describeCaller, readableSites, renewSignIn, signIn, signOut } from '../services/sign-in';
 import { readPinHolders, verifyPin } from '../services/witnessing';
+import { ANY_USER, ANYONE_READS } from './policies';
 
-export const accountRoutes: Route[] = [
+export const signInRoutes: Route[] = [
   defineRoute({
     method: 'GET',
     path: '/health',
@@ -57,7 +57,7 @@ export const accountRoutes: Route[] = [
     method: 'GET',
     path: '/me',
     summary: 'The caller and their own sites',
-    access: { roles: EVERY_ROLE },
+    access: ANY_USER,
     reply: identitySchema,
     handle: ({ context, caller }) => describeCaller(context, caller),
   }),
@@ -65,7 +65,7 @@ export const accountRoutes: Route[] = [
     method: 'GET',
     path: '/sites',
     summary: 'The sites that the caller may read',
-    access: { roles: EVERY_ROLE, apiKey: 'read' },
+    access: ANYONE_READS,
     reply: pageOf(siteSchema),
     handle: async ({ context, caller }) => ({ items: await readableSites(context, caller), next: null }),
   }),
@@ -73,7 +73,7 @@ export const accountRoutes: Route[] = [
     method: 'GET',
     path: '/witnesses',
     summary: 'Who holds a supervisor PIN at a site',
-    access: { roles: EVERY_ROLE },
+    access: ANY_USER,
     query: z.object({ siteId: idSchema.optional() }),
     reply: pageOf(pinHolderSchema),
     handle: async ({ context, caller, query }) => ({
@@ -85,7 +85,7 @@ export const accountRoutes: Route[] = [
     method: 'POST',
     path: '/pin/verify',
     summary: 'Check a supervisor PIN, and get a witness id for one record',
-    access: { roles: EVERY_ROLE },
+    access: ANY_USER,
     body: pinCheckSchema,
     reply: witnessedSchema,
     handle: ({ context, caller, body }) => verifyPin(context, caller, body),

@@ -9,10 +9,10 @@ import {
   personSchema,
 } from '@port-tally/domain';
 import { defineRoute, idParams, type Route } from '../http/route';
-import { ADMINS_ONLY, EVERY_ROLE } from '../services/access';
 import { erasePerson } from '../services/erasure/erase';
 import { findPeople } from '../services/erasure/people';
 import { declineRequest, lodgeRequest, pageOfRequests } from '../services/erasure/requests';
+import { ADMINS_ONLY, ANY_USER } from './policies';
 
 const listsRequests = { query: deletionRequestQuerySchema, reply: pageOf(deletionRequestSchema) };
 
@@ -21,7 +21,7 @@ export const erasureRoutes: Route[] = [
     method: 'POST',
     path: '/deletion-requests',
     summary: "Ask for your own data, or a driver's, to be erased; safe to repeat",
-    access: { roles: EVERY_ROLE },
+    access: ANY_USER,
     body: newDeletionRequestSchema,
     reply: deletionRequestSchema,
     status: 201,
@@ -31,7 +31,7 @@ export const erasureRoutes: Route[] = [
     method: 'GET',
     path: '/me/deletion-requests',
     summary: 'The deletion requests that the caller has lodged, newest first',
-    access: { roles: EVERY_ROLE },
+    access: ANY_USER,
     ...listsRequests,
     handle: ({ context, caller, query }) =>
       pageOfRequests(context, caller, { ...query, userId: caller.userId }),
