@@ -17,8 +17,7 @@ test('a manager sets PINs and disables users at their own site, and is offered n
   await openAdmin(manager, 'Users', 'manager');
 
   await expect(rowOf(manager, 'Supervisor A')).toContainText('PIN locked until');
-  await expect(page.getByRole('radio')).toContainText(['Voyages', 'Trucks', 'Users', 'Devices']);
-  await expect(page.getByRole('radio')).toHaveCount(4);
+  await expect(page.getByRole('tab')).toHaveText(['Voyages', 'Trucks', 'Users', 'Devices']);
   await expect(page.getByRole('button', { name: /Add user|Password/ })).toHaveCount(0);
   await expect(rowOf(manager, /Operator B|Administrator/)).toHaveCount(2);
   await expect(rowOf(manager, /Operator B|Administrator/).getByRole('button')).toHaveCount(0);

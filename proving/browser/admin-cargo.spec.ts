@@ -25,7 +25,7 @@ test('a refused import names its rows, and a re-import is previewed before it is
   ]);
   await expect(manager.dialog).toContainText('Nothing was imported');
   await expect(part('Errors')).toContainText(/Row 3.*16 characters/);
-  await expect(manager.button('Import')).toBeHidden();
+  await expect(manager.dialog.getByRole('button', { name: 'Import' })).toBeHidden();
 
   const badCheckDigit = '1M8GDM9A1KP042788';
   const revision = [
@@ -45,10 +45,10 @@ test('a refused import names its rows, and a re-import is previewed before it is
   await succeeded(
     terminal.manager.post('/manifest-lines', { ...lateLine, voyageId: voyage.id, lineNo: '9' }),
   );
-  await manager.press('Import');
+  await manager.press('Import, remove 1');
   await expect(manager.dialog).toContainText('The manifest changed meanwhile');
   await expect(part('Removed')).toContainText(vinNumbered(9));
-  await finish(manager, 'Import');
+  await finish(manager, 'Import, remove 2');
   await expect(rowOf(manager, vinNumbered(2))).toContainText('Estate');
   await expect(rowOf(manager, vinNumbered(3))).toContainText('Withdrawn');
 

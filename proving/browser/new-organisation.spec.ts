@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { TEST_PASSWORD, TEST_PIN } from '@port-tally/server/test-support';
 import { makeScratch } from '@port-tally/server/test-support/scratch';
 import { expect, SCREENS, test, vinNumbered } from './harness';
-import { fillIn, finish, pickCsv, rowOf } from './harness/office';
+import { fillIn, finish, openSection, pickCsv, rowOf } from './harness/office';
 import type { Terminal } from './harness/terminal';
 
 const TALLY = fileURLToPath(new URL('../../scripts/tally.js', import.meta.url));
@@ -63,7 +63,7 @@ test('a new organisation goes from nothing to an exported tally by screens alone
     await finish(manager);
     await expect(manager.text('Nobody can tally yet')).toBeHidden();
 
-    await manager.choose('Users');
+    await openSection(manager, 'Users');
     await manager.press('Add user');
     await manager.choose('Supervisor');
     await fillIn(manager, {
@@ -77,7 +77,7 @@ test('a new organisation goes from nothing to an exported tally by screens alone
   });
 
   await test.step('a truck', async () => {
-    await manager.choose('Trucks');
+    await openSection(manager, 'Trucks');
     await manager.press('Add truck');
     await fillIn(manager, { Plate: 'BR-63-PV', 'Registry tare': '11 500' });
     await finish(manager);
@@ -85,7 +85,7 @@ test('a new organisation goes from nothing to an exported tally by screens alone
   });
 
   await test.step('a voyage and its manifest', async () => {
-    await manager.choose('Voyages');
+    await openSection(manager, 'Voyages');
     await manager.press('Add voyage');
     await fillIn(manager, { Vessel: 'Morning Tern', 'Voyage number': 'MT/014' });
     await finish(manager);

@@ -39,7 +39,7 @@ test('deletion requests for a driver and a user are lodged and carried out, and 
   await expect(clerk.text('Waiting')).toHaveCount(2);
 
   const admin = await anotherDevice();
-  await openAdmin(admin, 'Privacy · 2 waiting');
+  await openAdmin(admin, 'Privacy 2');
   await pressInRow(admin, 'ramp driver', 'Anonymise');
   await admin.press(/^Ramp Driver/);
   await expect(admin.dialog).toContainText('This cannot be undone');
@@ -69,7 +69,7 @@ test('a request that cannot be sent is kept, and a declined one shows its reason
   await finish(clerk, 'Send request');
 
   const admin = await anotherDevice();
-  await openAdmin(admin, /^Privacy/);
+  await openAdmin(admin, 'Privacy');
   await admin.press('Decline');
   await fillIn(admin, { Reason: 'Needed for an open cargo claim' });
   await finish(admin, 'Decline request');

@@ -4,9 +4,10 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { failureText } from '@/shared/api';
 import { toast } from '@/shared/notifier';
-import { ConfirmDialog } from '@/shared/ui';
-import { ChangeFailure, useServerChange } from '../server-data';
+import { Banner, ConfirmDialog, Text } from '@/shared/ui';
+import { useServerChange } from '../server-data';
 import { useOwnDialog } from './dialog-slot';
 import { type FormFieldSpec, type FormShape, plainWords, type Typed, withNumbersRead } from './form-fields';
 import { SpecifiedField } from './SpecifiedField';
@@ -65,7 +66,10 @@ export function FormDialog<Name extends string, Parsed, Saved>(
       },
     }),
   );
-  const { isDirty } = formState;
+  const { isDirty, errors } = formState;
+  // A text field in error takes the focus. Chips cannot, and may be scrolled out of sight.
+  const unanswered = fields.find((field) => 'options' in field && errors[field.name]);
+  const failure = fieldBlamedFor(saving.error) ? null : saving.error;
   useLeaveGuard(isDirty, () => setLeaving(true));
 
   return (
@@ -77,10 +81,26 @@ export function FormDialog<Name extends string, Parsed, Saved>(
         busy={saving.isPending}
         onConfirm={() => void submit()}
         onCancel={() => (isDirty ? setLeaving(true) : close())}
-        footer={!fieldBlamedFor(saving.error) && <ChangeFailure failure={saving.error} />}
+        footer={
+          unanswered ? (
+            <Text step="label" ink="fault">
+              {t('form.unanswered', {
+                label: unanswered.label,
+                problem: errors[unanswered.name]?.message ?? '',
+              })}
+            </Text>
+          ) : (
+            failure && <Banner tone="fault" text={t('form.failed')} detail={failureText(failure)} />
+          )
+        }
       >
         {fields.map((spec) => (
-          <SpecifiedField key={spec.name} spec={spec} control={control} />
+          <SpecifiedField
+            key={spec.name}
+            spec={spec}
+            control={control}
+            onEnter={spec === fields.at(-1) && !saving.isPending ? () => void submit() : undefined}
+          />
         ))}
         {children}
       </ConfirmDialog>

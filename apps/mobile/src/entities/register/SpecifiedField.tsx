@@ -11,16 +11,17 @@ const READS_TWO_WAYS = /^\s*\d{1,3}[.,]\d{3}\D*$/;
 interface SpecifiedFieldProps<Parsed> {
   spec: FormFieldSpec;
   control: Control<Typed, unknown, Parsed>;
+  onEnter: (() => void) | undefined;
 }
 
-export function SpecifiedField<Parsed>({ spec, control }: SpecifiedFieldProps<Parsed>): ReactNode {
+export function SpecifiedField<Parsed>({ spec, control, onEnter }: SpecifiedFieldProps<Parsed>): ReactNode {
   const { t } = useTranslation('admin');
   const { name, label, hint } = spec;
   const {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const typedIn = { control, name, label, hint, autoComplete: 'off' } as const;
+  const typedIn = { control, name, label, hint, autoComplete: 'off', onSubmitEditing: onEnter } as const;
   const chosen = { label, hint, onChange, error: error?.message };
 
   switch (spec.kind) {

@@ -105,7 +105,7 @@ export function ApiKeys(): ReactNode {
         { title: t('sites'), cell: ({ siteIds }) => siteIds.map(nameOf).join(', ') },
         { title: t('status'), cell: ({ revokedAt }) => <RevokedBadge revoked={revokedAt !== null} /> },
       ]}
-      offersWidth={100}
+      offersWidth={96}
       rowOffers={({ id, name, revokedAt }) => [
         revokedAt === null && {
           label: t('revoke'),

@@ -29,7 +29,6 @@ export function Devices(): ReactNode {
   return (
     <Register
       title={t('devices.title')}
-      note={t('devices.note')}
       list={useDevices(search)}
       search={{ label: t('devices.search'), value: search, onChange: setSearch }}
       columns={[
@@ -50,7 +49,7 @@ export function Devices(): ReactNode {
         },
         { title: t('status'), width: 100, cell: ({ revoked }) => <RevokedBadge revoked={revoked} /> },
       ]}
-      offersWidth={100}
+      offersWidth={96}
       rowOffers={(device) => [
         { label: t(device.revoked ? 'restore' : 'revoke'), dialog: <RevocationDialog device={device} /> },
       ]}

@@ -1,6 +1,7 @@
 import { directionSchema, type StoredVoyage, voyageInputSchema } from '@port-tally/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeskSites } from '@/entities/desk-site';
 import { choicesOf, FormDialog } from '@/entities/register';
 import { useSignedIn } from '@/entities/session';
 import { showManifest } from '@/entities/stored-voyage';
@@ -11,6 +12,8 @@ import { loneSite, siteChoices } from '../model/site-choices';
 export function VoyageForm({ voyage }: { voyage?: StoredVoyage }): ReactNode {
   const { t } = useTranslation(['admin', 'voyage']);
   const { sites } = useSignedIn();
+  const desk = useDeskSites();
+  const filteredSite = sites.find((site) => site.id === desk.siteId);
   // Made here, so that saving again after a lost reply is still one voyage.
   const [id] = useState(() => voyage?.id ?? random.uuid());
   const total = { kind: 'number', placeholder: t('voyages.fromManifest') } as const;
@@ -19,7 +22,7 @@ export function VoyageForm({ voyage }: { voyage?: StoredVoyage }): ReactNode {
       title={t(voyage ? 'voyages.edit' : 'voyages.add')}
       schema={voyageInputSchema}
       initial={{
-        siteId: voyage?.siteId ?? loneSite(sites)[0] ?? '',
+        siteId: voyage?.siteId ?? filteredSite?.id ?? loneSite(sites)[0] ?? '',
         vesselName: voyage?.vesselName ?? '',
         voyageNo: voyage?.voyageNo ?? '',
         direction: voyage?.direction ?? 'load',
@@ -29,7 +32,7 @@ export function VoyageForm({ voyage }: { voyage?: StoredVoyage }): ReactNode {
       }}
       fields={() => [
         !voyage &&
-          sites.length > 1 && {
+          desk.sites.length > 1 && {
             name: 'siteId',
             label: t('site'),
             kind: 'choice',

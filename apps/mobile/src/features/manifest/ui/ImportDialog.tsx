@@ -5,6 +5,7 @@ import { type ReactNode, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnDialog } from '@/entities/register';
 import { ChangeFailure, Unread, useServerChange } from '@/entities/server-data';
+import { formatCount } from '@/shared/lib/format';
 import { toast } from '@/shared/notifier';
 import { Banner, Dialog, Spinner } from '@/shared/ui';
 import { importManifest, type ManifestFile, previewManifest } from '../api/manifest-calls';
@@ -38,6 +39,11 @@ export function ImportDialog({ file, onPickAnother }: ImportDialogProps): ReactN
 
   const revision = preview.isSuccess && !preview.isFetching ? preview.data : undefined;
   const changes = revision ? revision.counts.added + revision.counts.changed + revision.counts.removed : 0;
+  // Said on the button, because a supplement taken for the whole list would remove all the rest.
+  const removed = revision?.counts.removed;
+  const confirmLabel = removed
+    ? t('import.confirmRemoving', { removed: formatCount(removed) })
+    : t('import.confirm');
   return (
     <Dialog
       wide
@@ -48,7 +54,7 @@ export function ImportDialog({ file, onPickAnother }: ImportDialogProps): ReactN
       action={
         revision &&
         (changes > 0
-          ? { label: t('import.confirm'), busy: importing.isPending, onPress: () => confirm(revision) }
+          ? { label: confirmLabel, busy: importing.isPending, onPress: () => confirm(revision) }
           : { label: t('import.another'), onPress: onPickAnother })
       }
       footer={

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
 import { ActionDialog, Register, useDialogSlot } from '@/entities/register';
-import { LineStatus } from '@/entities/stored-voyage';
+import { LineStatus, showVoyage } from '@/entities/stored-voyage';
 import { FileTooLarge, pickFile } from '@/shared/device/files';
 import { random } from '@/shared/device/random';
 import { useSettled } from '@/shared/lib/use-settled';
@@ -33,10 +33,13 @@ function WithdrawalDialog({ line }: { line: ManifestLine }): ReactNode {
 export function ManifestLines({ voyage, above }: { voyage: Voyage; above: ReactNode }): ReactNode {
   const { t } = useTranslation('admin');
   const [search, setSearch] = useState('');
-  const list = useManifestLines(voyage.id, useSettled(search.trim()));
+  const asked = useSettled(search.trim());
+  const list = useManifestLines(voyage.id, asked);
   const { show, dialog } = useDialogSlot();
   const standing = useDeskSites().mayChange(voyage.siteId) ? voyage.status : 'otherSite';
   const editable = standing === 'planned' || standing === 'open';
+  // A new voyage has one next step, so nothing stands above the import.
+  const isNew = standing === 'planned' && asked === '' && list.data?.pages[0]?.items.length === 0;
 
   // Not awaited by the button, since some browsers never say that the picker was cancelled.
   function pick(): void {
@@ -57,14 +60,15 @@ export function ManifestLines({ voyage, above }: { voyage: Voyage; above: ReactN
     <>
       <Register
         title={t('manifest.title')}
-        note={standing === 'open' ? undefined : t(`manifest.note.${standing}`)}
+        note={standing === 'open' || isNew ? undefined : t(`manifest.note.${standing}`)}
         list={list}
-        above={above}
+        above={!isNew && above}
         search={{ label: t('manifest.search'), value: search, onChange: setSearch }}
         empty={{
           icon: 'document-text-outline',
           title: t('manifest.none'),
           hint: editable ? t('manifest.noneHint') : undefined,
+          action: isNew ? { label: t('manifest.skip'), onPress: () => showVoyage(voyage.id) } : undefined,
         }}
         offers={[
           editable && {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
 import { ActionDialog, NameCell, SearchField, useOwnDialog } from '@/entities/register';
 import { Unread } from '@/entities/server-data';
+import { useSignedIn } from '@/entities/session';
 import { formatDate, joinFacts } from '@/shared/lib/format';
 import { useSettled } from '@/shared/lib/use-settled';
 import { Banner, Card, Dialog, EmptyNotice, Text } from '@/shared/ui';
@@ -34,6 +35,8 @@ export function PersonPicker({ request }: { request?: DeletionRequest }): ReactN
   const { nameOf, zoneOf } = useDeskSites();
   const [search, setSearch] = useState(request?.subjectName ?? '');
   const people = usePeople(useSettled(search.trim()), request?.kind);
+  const { user } = useSignedIn();
+  const others = people.data?.items.filter(({ id }) => id !== user.id);
 
   const factsOf = ({ kind, username, siteIds, addedAt }: Person): string =>
     joinFacts(
@@ -53,10 +56,8 @@ export function PersonPicker({ request }: { request?: DeletionRequest }): ReactN
     >
       <SearchField label={t('find.search')} value={search} onChange={setSearch} />
       {!people.data && <Unread read={people} />}
-      {people.data?.items.length === 0 && (
-        <EmptyNotice icon="search" title={t('find.none')} hint={t('find.noneHint')} />
-      )}
-      {people.data?.items.map((person) => (
+      {others?.length === 0 && <EmptyNotice icon="search" title={t('find.none')} hint={t('find.noneHint')} />}
+      {others?.map((person) => (
         <Card key={person.id} onPress={() => choose(person)}>
           <NameCell name={person.name} facts={factsOf(person)} />
         </Card>
