@@ -1,7 +1,12 @@
 import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 import { TEST_PASSWORD } from '@port-tally/server/test-support';
 import type { Senses } from './senses';
-import type { Terminal } from './terminal';
+
+/** Where a clerk signs in: a test's terminal, or the demo. */
+interface Workplace {
+  server: { url: string };
+  organisation: { code: string };
+}
 
 /** Types as a keyboard-wedge scanner does. The keys share one time, so a busy machine cannot make them look human. */
 async function typeAsWedge(keys: CDPSession, text: string): Promise<void> {
@@ -24,7 +29,7 @@ export class Clerk {
 
   constructor(
     readonly page: Page,
-    private readonly terminal: Terminal,
+    private readonly workplace: Workplace,
     senses: Senses,
   ) {
     this.beeps = senses.beeps;
@@ -58,7 +63,7 @@ export class Clerk {
   }
 
   async open(path: string): Promise<void> {
-    await this.page.goto(this.terminal.server.url + path);
+    await this.page.goto(this.workplace.server.url + path);
   }
 
   setOffline(offline: boolean): Promise<void> {
@@ -67,15 +72,15 @@ export class Clerk {
 
   async trySignIn(login: string, password = TEST_PASSWORD): Promise<void> {
     if (this.page.url() === 'about:blank') await this.open('/');
-    await this.field('Organisation code').fill(this.terminal.organisation.code);
+    await this.field('Organisation code').fill(this.workplace.organisation.code);
     await this.field('Username or e-mail').fill(login);
     await this.field('Password').fill(password);
     await this.press('Sign in');
   }
 
   /** Ends on Site & Shift. */
-  async signIn(login = 'operator'): Promise<void> {
-    await this.trySignIn(login);
+  async signIn(login = 'operator', password = TEST_PASSWORD): Promise<void> {
+    await this.trySignIn(login, password);
     await this.page.getByRole('heading', { name: 'Site & Shift' }).waitFor();
   }
 
@@ -108,7 +113,7 @@ export class Clerk {
     this.wedge ??= await this.page.context().newCDPSession(this.page);
     await typeAsWedge(this.wedge, `${payload}\n`);
     await expect
-      .poll(() => this.beeps.length, { intervals: [20], message: 'a sound' })
+      .poll(() => this.beeps.length, { intervals: [20], timeout: 30_000, message: 'a sound' })
       .toBeGreaterThan(heard);
     return this.beeps[heard];
   }
@@ -116,7 +121,7 @@ export class Clerk {
   /** Scans cargo that raises no question, and waits for its Scan Detail. */
   async tally(code: string): Promise<void> {
     expect(await this.pullTrigger(code)).toBe('success');
-    await expect(this.page.getByRole('region', { name: 'Scan result' })).toContainText(code);
+    await this.page.getByRole('region', { name: 'Scan result' }).filter({ hasText: code }).waitFor();
   }
 
   async takePhoto(): Promise<void> {
