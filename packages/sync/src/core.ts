@@ -5,7 +5,7 @@ import type { ServerClient } from './api/session';
 import { Transport } from './net/transport';
 import type { HandheldPorts } from './ports';
 import { PowerMonitor } from './power/monitor';
-import { Listeners } from './runtime/pulse';
+import { Listeners } from './runtime/listeners';
 import { createRuntime, type Runtime } from './runtime/runtime';
 import { Access } from './session/access';
 import { createClient } from './session/client';

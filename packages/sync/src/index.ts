@@ -7,5 +7,7 @@ export type * from './api/scanning';
 export type * from './api/session';
 export { createHandheld } from './handheld';
 export type * from './ports';
+export { LOW_BATTERY } from './power/policy';
 export { createIdSource } from './runtime/ids';
+export { Listeners } from './runtime/listeners';
 export { sourceOf } from './work/weighbridge';

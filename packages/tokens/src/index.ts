@@ -1,3 +1,3 @@
-export type { Colours, ControlSwatch, Tone } from './colours';
+export type { ControlSwatch, Tone } from './colours';
 export * from './scales';
 export * from './themes';

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import type { DeviceConditions } from '../ports';
-import { Listeners } from '../runtime/pulse';
+import { Listeners } from '../runtime/listeners';
 import type { Runtime } from '../runtime/runtime';
 import { MINUTE } from '../runtime/timekeeper';
 import { followDischarge, forecastFlat, type Discharge } from './forecast';

@@ -4,8 +4,11 @@ import { MINUTE, SECOND } from '../runtime/timekeeper';
 
 type Mode = PowerPolicy['mode'];
 
+/** Below this level, sync goes in batches. */
+export const LOW_BATTERY = 0.2;
+
 // A level wavers as the radio and torch draw on it, so a mode is left higher up than it is entered.
-const SAVING = { below: 0.2, until: 0.25 };
+const SAVING = { below: LOW_BATTERY, until: 0.25 };
 const NEARLY_FLAT = { below: 0.05, until: 0.08 };
 
 const PACE: Record<Mode, { sendWithinMs: number; askEveryMs: number; deskPollMs: number }> = {

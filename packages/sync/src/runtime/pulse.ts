@@ -1,19 +1,7 @@
 import { dequal } from 'dequal';
 import type { Live } from '../api/live';
 import type { Clock, Unsubscribe } from '../ports';
-
-export class Listeners<Event = void> {
-  private readonly listeners = new Set<(event: Event) => void>();
-
-  add = (listener: (event: Event) => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
-
-  tell(event: Event): void {
-    for (const listener of [...this.listeners]) listener(event);
-  }
-}
+import { Listeners } from './listeners';
 
 /** Beats whenever anything on the handheld may have changed. Every live value is worked out from it. */
 export class Pulse {

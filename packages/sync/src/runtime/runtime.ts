@@ -3,7 +3,8 @@ import { DeviceRefusal, RequestFailure } from '../api/failures';
 import type { Notice } from '../api/queue';
 import type { HandheldPorts } from '../ports';
 import { createIdSource } from './ids';
-import { Listeners, Pulse } from './pulse';
+import { Listeners } from './listeners';
+import { Pulse } from './pulse';
 import { Timekeeper } from './timekeeper';
 
 /** Lets a failure of the network or the disk pass, for work that is tried again. A bug still throws. */

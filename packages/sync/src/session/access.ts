@@ -3,7 +3,7 @@ import { RequestFailure } from '../api/failures';
 import type { Credentials } from '../api/session';
 import { parseReply } from '../net/replies';
 import type { Destination } from '../net/transport';
-import { Listeners } from '../runtime/pulse';
+import { Listeners } from '../runtime/listeners';
 import { SECOND } from '../runtime/timekeeper';
 import { isSameAccount, type Account } from './keyring';
 import { askServer, prepareOfflineSignIn, type SignInParts } from './sign-in';

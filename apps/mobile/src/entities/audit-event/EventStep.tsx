@@ -2,9 +2,8 @@ import { type DescribedEvent, MINUTE } from '@port-tally/domain';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTimestamp, formatWhen, joinFacts } from '@/shared/lib/format';
-import { Row, StatusBadge, Text, TimelineStep } from '@/shared/ui';
+import { CargoCode, Row, StatusBadge, Text, TimelineStep } from '@/shared/ui';
 import { ServerPhotos } from '../server-photo';
-import { CargoCode } from '../stored-voyage';
 import { lookOfAction, lookOfMark } from './event-look';
 import { deviceOfEvent, wordsOfEvent } from './event-words';
 

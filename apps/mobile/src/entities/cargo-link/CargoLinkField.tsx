@@ -2,13 +2,12 @@ import { lineCode, readCode } from '@port-tally/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { scanLabel } from '@/entities/scan';
-import { CargoCode } from '@/entities/stored-voyage';
 import { handheld } from '@/shared/api';
 import { signal } from '@/shared/device/feedback';
 import { useScanner } from '@/shared/device/scanner';
 import { joinFacts } from '@/shared/lib/format';
 import { toast } from '@/shared/notifier';
-import { Button, Card, Column, FieldError, IconButton, Row, Text } from '@/shared/ui';
+import { Button, Card, CargoCode, Column, FieldError, IconButton, Row, Text } from '@/shared/ui';
 import { type CargoLink, cargoWithLabel, NO_CARGO } from './cargo-link';
 import { CargoPicker } from './CargoPicker';
 

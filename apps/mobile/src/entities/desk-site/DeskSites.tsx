@@ -1,5 +1,6 @@
 import { pageOf, type Site, siteSchema } from '@port-tally/domain';
-import { createContext, type PropsWithChildren, type ReactNode, use, useMemo, useState } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
+import { useProvided } from '@/shared/lib/use-provided';
 import { useServerRead } from '../server-data';
 
 interface DeskSites {
@@ -39,7 +40,5 @@ export function DeskSitesProvider({
 }
 
 export function useDeskSites(): DeskSites {
-  const sites = use(DeskSitesContext);
-  if (!sites) throw new Error('useDeskSites needs a DeskSitesProvider above it.');
-  return sites;
+  return useProvided(DeskSitesContext, 'DeskSitesProvider');
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, type ButtonProps, EmptyNotice, Row, type TableColumn } from '@/shared/ui';
 import { type ServerList, ServerTable } from '../server-data';
 import { useDialogSlot } from './dialog-slot';
-import { SearchField } from './RegisterParts';
+import { SearchField } from './SearchField';
 
 /** A button that opens a dialog, or does something else. False leaves it out. */
 type Offer = (Omit<ButtonProps, 'onPress'> & ({ dialog: ReactNode } | Pick<ButtonProps, 'onPress'>)) | false;

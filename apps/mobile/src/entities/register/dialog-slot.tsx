@@ -1,4 +1,5 @@
-import { createContext, type ReactNode, use, useMemo, useState } from 'react';
+import { createContext, type ReactNode, useMemo, useState } from 'react';
+import { useProvided } from '@/shared/lib/use-provided';
 
 interface Slot {
   /** Takes the place of the dialog that is there. */
@@ -20,7 +21,5 @@ export function useDialogSlot(): Slot & { dialog: ReactNode } {
 }
 
 export function useOwnDialog(): Slot {
-  const slot = use(SlotContext);
-  if (!slot) throw new Error('This dialog must be shown through useDialogSlot.');
-  return slot;
+  return useProvided(SlotContext, 'useDialogSlot');
 }

@@ -3,5 +3,5 @@ export { useDialogSlot, useOwnDialog } from './dialog-slot';
 export { choicesOf, type FormFieldSpec, type FormShape } from './form-fields';
 export { FormDialog } from './FormDialog';
 export { Register } from './Register';
-export { NameCell, SearchField } from './RegisterParts';
+export { SearchField } from './SearchField';
 export { useWholeList } from './use-whole-list';

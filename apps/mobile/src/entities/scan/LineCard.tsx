@@ -2,9 +2,10 @@ import { lineCode, type Progress } from '@port-tally/domain';
 import type { LineView } from '@port-tally/sync';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { progressText } from '@/entities/voyage';
 import { formatCount } from '@/shared/lib/format';
 import { Card, Column, ProgressBar, Row, StatusBadge, Text } from '@/shared/ui';
-import { isCountedLine, progressText } from './cargo-words';
+import { isCountedLine } from './cargo-words';
 import { ScanCode } from './ScanParts';
 
 export function LineProgress(progress: Progress): ReactNode {

@@ -2,8 +2,7 @@ import type { ScanView, SyncState } from '@port-tally/sync';
 import type { Tone, TypeStep } from '@port-tally/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CargoCode } from '@/entities/stored-voyage';
-import { Column, type IconName, StatusBadge, Text, VinText } from '@/shared/ui';
+import { CargoCode, Column, type IconName, StatusBadge, Text, VinText } from '@/shared/ui';
 import { type Cargo, lineCaption, scanLabel } from './cargo-words';
 
 const SYNC_LOOKS: Record<SyncState, { tone: Tone; icon?: IconName }> = {

@@ -1,18 +1,9 @@
-import { type LinePlan, type Measure, namesOneCar, type Progress } from '@port-tally/domain';
+import { type LinePlan, namesOneCar } from '@port-tally/domain';
 import type { ScanView } from '@port-tally/sync';
 import { i18n } from '@/shared/i18n';
 import { formatCount, joinFacts } from '@/shared/lib/format';
 
 export type Cargo = Pick<ScanView, 'codeType' | 'value' | 'line'>;
-
-export function amountText(measure: Measure, amount: number): string {
-  return i18n.t(`tally:amount.${measure}`, { count: amount, amount: formatCount(amount) });
-}
-
-/** "12 of 3,000 cars" */
-export function progressText({ measure, tallied, expected }: Progress): string {
-  return i18n.t('tally:talliedOf', { tallied: formatCount(tallied), amount: amountText(measure, expected) });
-}
 
 function lineName(line: LinePlan): string {
   return line.description || i18n.t('tally:line.number', { lineNo: line.lineNo });

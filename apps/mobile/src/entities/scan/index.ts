@@ -1,11 +1,4 @@
-export {
-  amountText,
-  isCountedCargo,
-  isCountedLine,
-  progressText,
-  scanCaption,
-  scanLabel,
-} from './cargo-words';
+export { isCountedCargo, isCountedLine, scanCaption, scanLabel } from './cargo-words';
 export { EntryDialog } from './EntryDialog';
 export { LineCard, LineProgress, LineSummary } from './LineCard';
 export { LineMatches, LineSearchField } from './LineSearch';

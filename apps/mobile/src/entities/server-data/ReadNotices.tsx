@@ -9,7 +9,7 @@ type Read = Pick<UseQueryResult, 'data' | 'error' | 'errorUpdateCount' | 'isStal
 };
 
 /** Stands in for data that has not come: a spinner, or the failure with Retry. */
-export function Unread({ read }: { read: Read }): ReactNode {
+export function LoadingOrFailure({ read }: { read: Read }): ReactNode {
   // react-query forgets an error as each poll starts, which would swap notice and spinner for ever.
   const [lastError, setLastError] = useState(read.error);
   if (read.error && read.error !== lastError) setLastError(read.error);

@@ -2,7 +2,7 @@ import type { Page } from '@port-tally/domain';
 import { type ReactNode, useMemo } from 'react';
 import { TableCard, type TableCardProps } from '@/shared/ui';
 import type { ServerList } from './queries';
-import { Unread } from './ReadNotices';
+import { LoadingOrFailure } from './ReadNotices';
 
 interface ServerTableProps<Item> extends Pick<
   TableCardProps<Item>,
@@ -25,8 +25,8 @@ export function ServerTable<Item extends { id: string }>({
       {...table}
       items={items}
       keyOf={idOf}
-      empty={list.data ? empty : <Unread read={list} />}
-      footer={list.hasNextPage && <Unread read={{ ...list, refetch: list.fetchNextPage }} />}
+      empty={list.data ? empty : <LoadingOrFailure read={list} />}
+      footer={list.hasNextPage && <LoadingOrFailure read={{ ...list, refetch: list.fetchNextPage }} />}
       onEndReached={() => {
         if (list.hasNextPage && !list.isFetchingNextPage) void list.fetchNextPage();
       }}

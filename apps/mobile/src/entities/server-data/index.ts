@@ -6,6 +6,6 @@ export {
   useServerList,
   useServerRead,
 } from './queries';
-export { ChangeFailure, LiveBadge, Unread } from './ReadNotices';
+export { ChangeFailure, LiveBadge, LoadingOrFailure } from './ReadNotices';
 export { ServerTable } from './ServerTable';
 export { StaleBanner } from './StaleBanner';

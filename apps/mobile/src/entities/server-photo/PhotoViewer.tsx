@@ -1,6 +1,7 @@
-import { createContext, type PropsWithChildren, type ReactNode, use, useState } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions } from 'react-native';
+import { useProvided } from '@/shared/lib/use-provided';
 import { Dialog } from '@/shared/ui';
 
 interface Photo {
@@ -41,7 +42,5 @@ export function PhotoViewer({ children }: PropsWithChildren): ReactNode {
 }
 
 export function useShowPhoto(): (photo: Photo) => void {
-  const show = use(ShowPhotoContext);
-  if (!show) throw new Error('useShowPhoto needs a PhotoViewer above it.');
-  return show;
+  return useProvided(ShowPhotoContext, 'PhotoViewer');
 }

@@ -1,6 +1,7 @@
 import type { Role } from '@port-tally/domain';
 import type { SessionState } from '@port-tally/sync';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+import { useProvided } from '@/shared/lib/use-provided';
 
 type SignedInState = Extract<SessionState, { status: 'signed-in' }>;
 
@@ -10,7 +11,5 @@ export const SignedInContext = createContext<SignedInState | null>(null);
 
 /** The user and their own sites, for any screen behind the guard. */
 export function useSignedIn(): SignedInState {
-  const session = use(SignedInContext);
-  if (!session) throw new Error('useSignedIn was called outside a guarded group of routes.');
-  return session;
+  return useProvided(SignedInContext, 'Guard');
 }

@@ -1,7 +1,8 @@
 import type { ShiftView } from '@port-tally/sync';
 import { Redirect } from 'expo-router';
-import { createContext, type PropsWithChildren, type ReactNode, use } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode } from 'react';
 import { handheld, useLive } from '@/shared/api';
+import { useProvided } from '@/shared/lib/use-provided';
 import { DialogHost } from '@/shared/ui';
 
 const ShiftContext = createContext<ShiftView | null>(null);
@@ -19,7 +20,5 @@ export function OnShift({ children }: PropsWithChildren): ReactNode {
 
 /** The shift being worked, with its site and voyage. */
 export function useShift(): ShiftView {
-  const current = use(ShiftContext);
-  if (!current) throw new Error('useShift was called on a screen that opens with no shift.');
-  return current;
+  return useProvided(ShiftContext, 'OnShift');
 }

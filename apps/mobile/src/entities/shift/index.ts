@@ -1,4 +1,3 @@
 export { OnShift, useShift } from './OnShift';
 export { ReadyOffline } from './ReadyOffline';
 export { useProgressCaption } from './use-progress-caption';
-export { voyageCaption } from './voyage-caption';

@@ -1,4 +1,4 @@
-import { progressText } from '@/entities/scan';
+import { progressText } from '@/entities/voyage';
 import { handheld, useLiveOnScreen } from '@/shared/api';
 import { joinFacts } from '@/shared/lib/format';
 

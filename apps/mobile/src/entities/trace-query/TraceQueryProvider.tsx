@@ -1,5 +1,6 @@
 import type { TraceQuery } from '@port-tally/domain';
-import { createContext, type PropsWithChildren, type ReactNode, use, useState } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useState } from 'react';
+import { useProvided } from '@/shared/lib/use-provided';
 
 type HeldQuery = [TraceQuery, (asked: TraceQuery) => void];
 
@@ -12,7 +13,5 @@ export function TraceQueryProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 export function useTraceQuery(): HeldQuery {
-  const held = use(TraceQueryContext);
-  if (!held) throw new Error('useTraceQuery needs a TraceQueryProvider above it.');
-  return held;
+  return useProvided(TraceQueryContext, 'TraceQueryProvider');
 }

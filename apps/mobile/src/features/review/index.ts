@@ -1,2 +1,2 @@
 export { DuplicateCard } from './ui/DuplicateCard';
-export { OpenShiftCard } from './ui/OpenShiftCard';
+export { OtherShiftCard } from './ui/OtherShiftCard';

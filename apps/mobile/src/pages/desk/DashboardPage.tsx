@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SiteFilter, useDeskSites } from '@/entities/desk-site';
-import { LiveBadge, Unread } from '@/entities/server-data';
+import { LiveBadge, LoadingOrFailure } from '@/entities/server-data';
 import { DashboardBoard, useDashboard, useFeed } from '@/features/dashboard';
 import { DeskFrame } from './DeskFrame';
 
@@ -16,7 +16,7 @@ export function DashboardPage(): ReactNode {
       {dashboard.data ? (
         <DashboardBoard key={siteId} dashboard={dashboard.data} feed={feed} />
       ) : (
-        <Unread read={dashboard} />
+        <LoadingOrFailure read={dashboard} />
       )}
     </DeskFrame>
   );

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
-import { Unread } from '@/entities/server-data';
+import { LoadingOrFailure } from '@/entities/server-data';
 import { ManifestLines } from '@/features/manifest';
 import { useVoyage, VoyageSummary } from '@/features/voyages';
 import { joinFacts } from '@/shared/lib/format';
@@ -23,7 +23,7 @@ export function ManifestPage(): ReactNode {
       {voyage ? (
         <ManifestLines key={voyage.id} voyage={voyage} above={<VoyageSummary voyage={voyage} />} />
       ) : (
-        <Unread read={read} />
+        <LoadingOrFailure read={read} />
       )}
     </DeskFrame>
   );

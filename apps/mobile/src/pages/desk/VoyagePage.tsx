@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
-import { LiveBadge, Unread } from '@/entities/server-data';
+import { LiveBadge, LoadingOrFailure } from '@/entities/server-data';
+import { voyageCaption } from '@/entities/voyage';
 import { useVoyage, VoyageCargo } from '@/features/voyages';
-import { joinFacts } from '@/shared/lib/format';
 import { DeskFrame } from './DeskFrame';
 
 export function VoyagePage(): ReactNode {
@@ -16,14 +16,12 @@ export function VoyagePage(): ReactNode {
   return (
     <DeskFrame
       title={voyage?.vesselName ?? t('title')}
-      subtitle={
-        voyage && joinFacts(voyage.voyageNo, t(`direction.${voyage.direction}`), nameOf(voyage.siteId))
-      }
+      subtitle={voyage && voyageCaption(voyage, nameOf(voyage.siteId))}
       backTo="/desk/voyages"
       right={<LiveBadge read={read} />}
       scroll={false}
     >
-      {voyage ? <VoyageCargo key={voyage.id} voyage={voyage} /> : <Unread read={read} />}
+      {voyage ? <VoyageCargo key={voyage.id} voyage={voyage} /> : <LoadingOrFailure read={read} />}
     </DeskFrame>
   );
 }

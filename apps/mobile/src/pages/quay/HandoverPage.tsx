@@ -6,7 +6,7 @@ import { failureText, handheld, useLive } from '@/shared/api';
 import { useKeptState } from '@/shared/lib/use-kept-state';
 import { Banner, ConfirmDialog, FailureNotice, Spinner } from '@/shared/ui';
 import { QuayFrame } from '@/widgets/quay-frame';
-import { useFreshNews } from './use-fresh-news';
+import { useSyncOnOpen } from './use-sync-on-open';
 
 const notesByShift = new Map<string, string>();
 
@@ -16,7 +16,7 @@ function OwnHandover(): ReactNode {
   const [note, setNote] = useKeptState(notesByShift, summary?.shift.id ?? '', '');
   const [asking, setAsking] = useState(false);
   const end = useEndShift((shiftId) => router.setParams({ shiftId }));
-  useFreshNews();
+  useSyncOnOpen();
   if (!summary) return end.isPending || end.isSuccess ? <Spinner fill /> : <Redirect href="/shift" />;
 
   const { unsynced } = summary.counts;

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useSignedIn } from '@/entities/session';
 import { useShift } from '@/entities/shift';
 import { IncidentCard } from '@/features/incidents';
-import { DuplicateCard, OpenShiftCard } from '@/features/review';
+import { DuplicateCard, OtherShiftCard } from '@/features/review';
 import { VoidDialog } from '@/features/scanning';
 import { OpenWeighingsCard, TicketList } from '@/features/weighing';
 import { handheld, useLiveOnScreen } from '@/shared/api';
 import { EmptyNotice, PagedSection } from '@/shared/ui';
 import { QuayFrame } from '@/widgets/quay-frame';
-import { useFreshNews } from './use-fresh-news';
+import { useSyncOnOpen } from './use-sync-on-open';
 
 export function ReviewPage(): ReactNode {
   const { t } = useTranslation(['review', 'incidents']);
@@ -20,7 +20,7 @@ export function ReviewPage(): ReactNode {
   const [voiding, setVoiding] = useState<ScanView | null>(null);
   const isEmpty = Object.values<unknown[]>({ ...review }).every((items) => items.length === 0);
   const notice = role === 'supervisor' ? 'empty' : 'supervisorsOnly';
-  useFreshNews();
+  useSyncOnOpen();
 
   return (
     <QuayFrame title={t('title')} subtitle={site.name} backTo="/quay">
@@ -40,7 +40,7 @@ export function ReviewPage(): ReactNode {
         {(scans) => <DuplicateCard key={scans[0]?.id} scans={scans} onVoid={setVoiding} />}
       </PagedSection>
       <PagedSection title={t('otherOpenShifts')} items={review.otherOpenShifts}>
-        {(view) => <OpenShiftCard key={view.shift.id} view={view} />}
+        {(view) => <OtherShiftCard key={view.shift.id} view={view} />}
       </PagedSection>
       {voiding && <VoidDialog scan={voiding} onClose={() => setVoiding(null)} />}
     </QuayFrame>

@@ -7,7 +7,7 @@ import { SaveBar, TicketList, useWeighForm, WeighFields } from '@/features/weigh
 import { handheld, useLiveOnScreen } from '@/shared/api';
 import { EmptyNotice, IconButton } from '@/shared/ui';
 import { QuayFrame } from '@/widgets/quay-frame';
-import { useFreshNews } from './use-fresh-news';
+import { useSyncOnOpen } from './use-sync-on-open';
 
 const openPairing = (): void => router.navigate('/quay/pair');
 
@@ -16,7 +16,7 @@ export function WeighPage(): ReactNode {
   const { voyage } = useShift();
   const form = useWeighForm();
   const tickets = useLiveOnScreen(handheld.weighbridge.tickets);
-  useFreshNews();
+  useSyncOnOpen();
   return (
     <QuayFrame
       title={t('title')}

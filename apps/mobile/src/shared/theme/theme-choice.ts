@@ -1,3 +1,4 @@
+import { Listeners } from '@port-tally/sync';
 import { useSyncExternalStore } from 'react';
 import { secrets } from '../device/secrets';
 
@@ -5,17 +6,12 @@ export const THEME_CHOICES = ['day', 'night', 'system'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
 
 const STORED_AS = 'theme-choice';
-const listeners = new Set<() => void>();
+const listeners = new Listeners();
 let current: ThemeChoice = 'system';
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
 
 function apply(choice: ThemeChoice): void {
   current = choice;
-  listeners.forEach((listener) => listener());
+  listeners.tell();
 }
 
 async function choose(choice: ThemeChoice): Promise<void> {
@@ -30,5 +26,5 @@ export async function restoreThemeChoice(): Promise<void> {
 
 /** The choice belongs to the device, not the user: the next clerk works in the same light. */
 export function useThemeChoice(): { choice: ThemeChoice; choose: typeof choose } {
-  return { choice: useSyncExternalStore(subscribe, () => current), choose };
+  return { choice: useSyncExternalStore(listeners.add, () => current), choose };
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReadyOffline, useShift } from '@/entities/shift';
-import { VoyageBars } from '@/entities/stored-voyage';
+import { VoyageBars } from '@/entities/voyage';
 import { handheld, useLiveOnScreen } from '@/shared/api';
 import { Banner, Column, FigureTile, Row, Rule, SectionTitle, SummaryCard } from '@/shared/ui';
 import { JobButtons } from './JobButtons';

@@ -2,9 +2,9 @@ import type { KnownDevice } from '@port-tally/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
-import { ActionDialog, NameCell, Register } from '@/entities/register';
+import { ActionDialog, Register } from '@/entities/register';
 import { formatCount, formatWhen, joinFacts } from '@/shared/lib/format';
-import { Banner } from '@/shared/ui';
+import { Banner, NameCell } from '@/shared/ui';
 import { setDeviceRevoked, useDevices } from '../api/admin-calls';
 import { RevokedBadge } from './RevokedBadge';
 

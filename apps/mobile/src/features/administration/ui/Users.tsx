@@ -2,10 +2,10 @@ import { type Account, managesAccount } from '@port-tally/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
-import { NameCell, Register } from '@/entities/register';
+import { Register } from '@/entities/register';
 import { useSignedIn } from '@/entities/session';
 import { formatTime, joinFacts } from '@/shared/lib/format';
-import { Row, StatusBadge } from '@/shared/ui';
+import { NameCell, Row, StatusBadge } from '@/shared/ui';
 import { useAccounts } from '../api/admin-calls';
 import { AccountForm, NewAccountForm, PasswordForm, PinForm } from './AccountForms';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
 import { choicesOf, FormDialog } from '@/entities/register';
 import { useSignedIn } from '@/entities/session';
-import { showManifest } from '@/entities/stored-voyage';
+import { showManifest } from '@/entities/voyage';
 import { random } from '@/shared/device/random';
 import { saveVoyage } from '../api/admin-calls';
 import { loneSite, siteChoices } from '../model/site-choices';

@@ -1,10 +1,9 @@
-import type { StoredVoyage } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SiteFilter, useDeskSites } from '@/entities/desk-site';
-import { NameCell, Register } from '@/entities/register';
-import { showManifest, VoyageStatus } from '@/entities/stored-voyage';
-import { formatCount, formatTonnes, joinFacts } from '@/shared/lib/format';
+import { Register } from '@/entities/register';
+import { expectedCargo, showManifest, voyageCaption, VoyageStatus } from '@/entities/voyage';
+import { NameCell } from '@/shared/ui';
 import { useVoyages } from '../api/admin-calls';
 import { FirstUsersBanner } from './FirstUsersBanner';
 import { VoyageForm } from './VoyageForm';
@@ -12,16 +11,6 @@ import { VoyageForm } from './VoyageForm';
 export function Voyages(): ReactNode {
   const { t } = useTranslation(['admin', 'voyage']);
   const { siteId, nameOf, mayChange } = useDeskSites();
-  const counted = (count: number): { count: number; figure: string } => ({
-    count,
-    figure: formatCount(count),
-  });
-  const expected = ({ expectedUnits, expectedPieces, expectedTonnes }: StoredVoyage): string =>
-    joinFacts(
-      expectedUnits > 0 && t('voyages.cars', counted(expectedUnits)),
-      expectedPieces > 0 && t('voyages.pieces', counted(expectedPieces)),
-      expectedTonnes > 0 && formatTonnes(expectedTonnes),
-    ) || t('voyage:progress.noManifest');
 
   return (
     <Register
@@ -40,18 +29,14 @@ export function Voyages(): ReactNode {
           title: t('voyages.vessel'),
           width: 220,
           cell: (voyage) => (
-            <NameCell
-              name={voyage.vesselName}
-              facts={joinFacts(
-                voyage.voyageNo,
-                t(`voyage:direction.${voyage.direction}`),
-                nameOf(voyage.siteId),
-              )}
-            />
+            <NameCell name={voyage.vesselName} facts={voyageCaption(voyage, nameOf(voyage.siteId))} />
           ),
         },
         { title: t('status'), cell: (voyage) => <VoyageStatus voyage={voyage} /> },
-        { title: t('voyages.expected'), cell: expected },
+        {
+          title: t('voyages.expected'),
+          cell: (voyage) => expectedCargo(voyage) || t('voyage:progress.noManifest'),
+        },
       ]}
       offersWidth={180}
       rowOffers={(voyage) => [

@@ -1,6 +1,7 @@
 import type { HeldWork } from '@port-tally/domain';
 import { i18n } from '@/shared/i18n';
 import { dashboard } from '@/shared/i18n/en/dashboard';
+import { queue } from '@/shared/i18n/en/queue';
 import { joinFacts } from '@/shared/lib/format';
 import { isKeyOf } from '@/shared/lib/is-key-of';
 
@@ -17,5 +18,5 @@ export function whatIsHeld({ writes, vesselName, voyageNo }: HeldWork): string {
 }
 
 export function nameOfWrite(kind: string): string {
-  return isKeyOf(dashboard.held.kind, kind) ? t(`kind.${kind}`) : kind;
+  return isKeyOf(queue.kind, kind) ? i18n.t(`queue:kind.${kind}`) : kind;
 }

@@ -2,9 +2,8 @@ import type { Dashboard } from '@port-tally/domain';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
-import { CargoCode } from '@/entities/stored-voyage';
 import { joinFacts } from '@/shared/lib/format';
-import { Button, Card, Column, Row, Rule, StatusBadge, Text, usePager } from '@/shared/ui';
+import { Button, Card, CargoCode, Column, Row, Rule, StatusBadge, Text, usePager } from '@/shared/ui';
 import { type OpenException, openExceptions } from '../model/open-exceptions';
 import { ResolveDialog } from './ResolveDialog';
 

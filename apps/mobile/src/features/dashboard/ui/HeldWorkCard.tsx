@@ -2,7 +2,7 @@ import type { HeldWork, HeldWorkQuery } from '@port-tally/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
-import { Unread } from '@/entities/server-data';
+import { LoadingOrFailure } from '@/entities/server-data';
 import { Button, Card, Column, Row, Text, usePager } from '@/shared/ui';
 import { useHeldWork } from '../api/dashboard-calls';
 import { whatIsHeld, whyHeld } from '../model/held-words';
@@ -22,7 +22,7 @@ export function HeldWorkCard({ status }: Pick<HeldWorkQuery, 'status'>): ReactNo
   if (!waiting && shown.length === 0) return null;
   return (
     <Card title={t(`title.${status}`)} tone={waiting ? 'waiting' : undefined}>
-      {!held.data && <Unread read={held} />}
+      {!held.data && <LoadingOrFailure read={held} />}
       {shown.map((work) => (
         <Row key={work.writes[0]?.writeId} role="group" aria-label={work.userName}>
           <Column grow gap={0}>

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventStep } from '@/entities/audit-event';
-import { Unread } from '@/entities/server-data';
+import { LoadingOrFailure } from '@/entities/server-data';
 import { Card, Column, EmptyNotice, usePager } from '@/shared/ui';
 import type { Feed } from '../model/feed';
 
@@ -13,7 +13,7 @@ export function LiveFeed({ feed }: { feed: UseQueryResult<Feed> }): ReactNode {
   const { shown, pager } = usePager([...(feed.data?.events ?? [])].reverse(), ENTRIES_SHOWN);
   return (
     <Card title={t('title')}>
-      {!feed.data && <Unread read={feed} />}
+      {!feed.data && <LoadingOrFailure read={feed} />}
       {feed.data && shown.length === 0 && <EmptyNotice icon="pulse" title={t('none')} hint={t('noneHint')} />}
       <Column gap={0} role="list">
         {shown.map((event) => (

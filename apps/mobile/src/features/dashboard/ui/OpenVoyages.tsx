@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useDeskSites } from '@/entities/desk-site';
-import { showVoyage, VoyageBars } from '@/entities/stored-voyage';
-import { joinFacts } from '@/shared/lib/format';
+import { showVoyage, VoyageBars, voyageCaption } from '@/entities/voyage';
 import { Card, Column, EmptyNotice, Icon, Row, SummaryCard, Text, useGutter, useWidth } from '@/shared/ui';
 
 const LEAST_CARD_WIDTH = 270;
@@ -49,7 +48,7 @@ export function OpenVoyages({ voyages }: { voyages: Voyage[] }): ReactNode {
             <Column grow gap={0}>
               <Text step="heading">{voyage.vesselName}</Text>
               <Text step="caption" ink="second">
-                {joinFacts(voyage.voyageNo, t(`voyage:direction.${voyage.direction}`), nameOf(voyage.siteId))}
+                {voyageCaption(voyage, nameOf(voyage.siteId))}
               </Text>
             </Column>
             <Icon name="chevron-forward" ink="accent" />

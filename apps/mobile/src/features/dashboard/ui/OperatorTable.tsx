@@ -1,13 +1,13 @@
 import { MINUTE, type OperatorActivity } from '@port-tally/domain';
+import { LOW_BATTERY } from '@port-tally/sync';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
 import { formatAge, formatCount, formatWhen } from '@/shared/lib/format';
-import { Column, EmptyNotice, PagedTable, StatusBadge, type TableColumn, Text } from '@/shared/ui';
+import { Column, EmptyNotice, NameCell, PagedTable, StatusBadge, type TableColumn } from '@/shared/ui';
 
 /** A handheld silent for this long is probably below deck, with work that the figures lack. */
 const OUT_OF_TOUCH_MS = 15 * MINUTE;
-const LOW_BATTERY = 0.2;
 
 function QueueState({ queueLength, refusedCount }: OperatorActivity): ReactNode {
   const { t } = useTranslation('dashboard', { keyPrefix: 'operators' });
@@ -57,12 +57,7 @@ export function OperatorTable({
       title: t('name'),
       width: 150,
       cell: ({ displayName, onShift }) => (
-        <Column gap={0}>
-          <Text step="strong">{displayName}</Text>
-          <Text step="caption" ink="second">
-            {t(onShift ? 'onShift' : 'offShift')}
-          </Text>
-        </Column>
+        <NameCell name={displayName} facts={t(onShift ? 'onShift' : 'offShift')} />
       ),
     },
     { title: t('perHour'), width: 76, cell: ({ perHour }) => formatCount(Math.round(perHour)) },

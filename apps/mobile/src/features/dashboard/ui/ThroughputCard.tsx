@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDeskSites } from '@/entities/desk-site';
-import { Unread } from '@/entities/server-data';
+import { LoadingOrFailure } from '@/entities/server-data';
 import { formatTime } from '@/shared/lib/format';
 import { Card, EmptyNotice, Text, useWidth } from '@/shared/ui';
 import type { HourBar } from './HourChart';
@@ -17,7 +17,7 @@ function LazyChart({ bars }: { bars: HourBar[] }): ReactNode {
   const { t } = useTranslation('dashboard', { keyPrefix: 'chart' });
   const { width, onLayout } = useWidth();
   const chart = useQuery({ queryKey: ['chart'], queryFn: () => import('./HourChart'), staleTime: Infinity });
-  if (!chart.data) return <Unread read={chart} />;
+  if (!chart.data) return <LoadingOrFailure read={chart} />;
   const spoken = bars.filter(({ total }) => total > 0).map(({ hour, total }) => t('bar', { hour, total }));
   return (
     <View accessible role="img" aria-label={[t('note'), ...spoken].join(', ')} onLayout={onLayout}>

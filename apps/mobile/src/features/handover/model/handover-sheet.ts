@@ -7,6 +7,7 @@ import type {
   WeighingView,
 } from '@port-tally/sync';
 import type { Tone } from '@port-tally/tokens';
+import { progressText } from '@/entities/voyage';
 import { i18n } from '@/shared/i18n';
 import { formatCount, formatDateTime, formatKg, formatKgAsTonnes, joinFacts } from '@/shared/lib/format';
 
@@ -91,9 +92,7 @@ export function sheetOf(summary: HandoverSummary): HandoverSheet {
       label: t(`counts.${name}`),
       value: (name === 'netKg' ? formatKgAsTonnes : formatCount)(counts[name]),
     })),
-    progress: tally.progress.map(({ measure, tallied, expected }) =>
-      t(`progress.${measure}`, { tallied: formatCount(tallied), expected: formatCount(expected) }),
-    ),
+    progress: tally.progress.map((progress) => t('progress', { progress: progressText(progress) })),
     lists: {
       incidents: listOf(
         'incidents',

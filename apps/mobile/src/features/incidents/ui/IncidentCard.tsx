@@ -6,12 +6,11 @@ import { ReasonDialog } from '@/entities/reason';
 import { SyncBadge } from '@/entities/scan';
 import { useSignedIn } from '@/entities/session';
 import { useShift } from '@/entities/shift';
-import { CargoCode } from '@/entities/stored-voyage';
 import { WitnessDialog } from '@/entities/witness';
 import { handheld } from '@/shared/api';
 import { formatCount, formatWhen, joinFacts } from '@/shared/lib/format';
 import { toast } from '@/shared/notifier';
-import { Button, Card, Row, StatusBadge, Text } from '@/shared/ui';
+import { Button, Card, CargoCode, Row, StatusBadge, Text } from '@/shared/ui';
 import { CATEGORY_ICONS } from './CategoryChoice';
 
 /** A hold ends by a supervisor's PIN, on anyone's handheld. Any other incident, by a supervisor's note. */

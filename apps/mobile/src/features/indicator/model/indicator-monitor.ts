@@ -12,7 +12,7 @@ import {
   watchFrame,
   type WeightWatch,
 } from '@port-tally/domain';
-import type { Clock, Unsubscribe } from '@port-tally/sync';
+import { type Clock, Listeners, type Unsubscribe } from '@port-tally/sync';
 import { type IndicatorConnection, type IndicatorLink, LinkFault } from '@/shared/device/indicator/link';
 
 /** Two frames or more of any protocol. */
@@ -61,7 +61,7 @@ export class IndicatorMonitor {
   private connecting = true;
   private status: IndicatorStatus;
   private running = Promise.resolve();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
 
   constructor(private readonly clock: Clock) {
     this.status = this.assess();
@@ -69,10 +69,7 @@ export class IndicatorMonitor {
 
   get = (): IndicatorStatus => this.status;
 
-  subscribe = (listener: () => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  subscribe = this.listeners.add;
 
   /** Judged at this instant, whatever the screen last drew. */
   capture(): CaptureVerdict {
@@ -198,6 +195,6 @@ export class IndicatorMonitor {
 
   private publish(): void {
     this.status = this.assess();
-    this.listeners.forEach((listener) => listener());
+    this.listeners.tell();
   }
 }

@@ -1,5 +1,5 @@
 import { type LineContent, MEASURE_OF } from '@port-tally/domain';
-import { formatAmount } from '@/entities/stored-voyage';
+import { formatAmount } from '@/entities/voyage';
 import { i18n } from '@/shared/i18n';
 
 const t = i18n.getFixedT(null, 'admin', 'manifest');

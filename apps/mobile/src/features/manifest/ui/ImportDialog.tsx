@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnDialog } from '@/entities/register';
-import { ChangeFailure, Unread, useServerChange } from '@/entities/server-data';
+import { ChangeFailure, LoadingOrFailure, useServerChange } from '@/entities/server-data';
 import { formatCount } from '@/shared/lib/format';
 import { toast } from '@/shared/notifier';
 import { Banner, Dialog, Spinner } from '@/shared/ui';
@@ -66,7 +66,7 @@ export function ImportDialog({ file, onPickAnother }: ImportDialogProps): ReactN
       }
     >
       {!revision &&
-        (preview.isFetching ? <Spinner label={t('import.reading')} /> : <Unread read={preview} />)}
+        (preview.isFetching ? <Spinner label={t('import.reading')} /> : <LoadingOrFailure read={preview} />)}
       {revision?.outcome === 'refused' && (
         <Banner tone="fault" text={t('import.refused')} detail={t('import.refusedHint')} />
       )}

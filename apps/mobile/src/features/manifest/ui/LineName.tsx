@@ -1,9 +1,8 @@
 import { lineCode, type LineContent } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CargoCode } from '@/entities/stored-voyage';
 import { joinFacts } from '@/shared/lib/format';
-import { Column, Text } from '@/shared/ui';
+import { CargoCode, Column, Text } from '@/shared/ui';
 
 export function LineName({ line }: { line: LineContent }): ReactNode {
   const { t } = useTranslation('admin', { keyPrefix: 'manifest' });

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
 import { ActionDialog, Register, useDialogSlot } from '@/entities/register';
-import { LineStatus, showVoyage } from '@/entities/stored-voyage';
+import { LineStatus, showVoyage } from '@/entities/voyage';
 import { FileTooLarge, pickFile } from '@/shared/device/files';
 import { random } from '@/shared/device/random';
-import { useSettled } from '@/shared/lib/use-settled';
+import { useDebounced } from '@/shared/lib/use-debounced';
 import { toast } from '@/shared/notifier';
 import { saveLine, useManifestLines } from '../api/manifest-calls';
 import { amountOf } from '../model/line-words';
@@ -33,7 +33,7 @@ function WithdrawalDialog({ line }: { line: ManifestLine }): ReactNode {
 export function ManifestLines({ voyage, above }: { voyage: Voyage; above: ReactNode }): ReactNode {
   const { t } = useTranslation('admin');
   const [search, setSearch] = useState('');
-  const asked = useSettled(search.trim());
+  const asked = useDebounced(search.trim());
   const list = useManifestLines(voyage.id, asked);
   const { show, dialog } = useDialogSlot();
   const standing = useDeskSites().mayChange(voyage.siteId) ? voyage.status : 'otherSite';

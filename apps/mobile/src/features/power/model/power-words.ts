@@ -1,4 +1,4 @@
-import type { PowerStatus } from '@port-tally/sync';
+import { LOW_BATTERY, type PowerStatus } from '@port-tally/sync';
 import type { Tone } from '@port-tally/tokens';
 import { i18n } from '@/shared/i18n';
 import { formatTime } from '@/shared/lib/format';
@@ -15,7 +15,7 @@ const LEVEL_TONES = { normal: undefined, saving: 'warning', 'nearly-flat': 'faul
 
 function batteryIcon(percent: number, charging: boolean): IconName {
   if (charging) return 'battery-charging';
-  if (percent < 20) return 'battery-dead';
+  if (percent < 100 * LOW_BATTERY) return 'battery-dead';
   return percent < 70 ? 'battery-half' : 'battery-full';
 }
 

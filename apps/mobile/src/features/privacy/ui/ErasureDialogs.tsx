@@ -2,12 +2,12 @@ import type { DeletionRequest, Erasure, Person } from '@port-tally/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
-import { ActionDialog, NameCell, SearchField, useOwnDialog } from '@/entities/register';
-import { Unread } from '@/entities/server-data';
+import { ActionDialog, SearchField, useOwnDialog } from '@/entities/register';
+import { LoadingOrFailure } from '@/entities/server-data';
 import { useSignedIn } from '@/entities/session';
 import { formatDate, joinFacts } from '@/shared/lib/format';
-import { useSettled } from '@/shared/lib/use-settled';
-import { Banner, Card, Dialog, EmptyNotice, Text } from '@/shared/ui';
+import { useDebounced } from '@/shared/lib/use-debounced';
+import { Banner, Card, Dialog, EmptyNotice, NameCell, Text } from '@/shared/ui';
 import { erase, usePeople } from '../api/privacy-calls';
 
 export function ErasureDialog({ name, erasure }: { name: string; erasure: Erasure }): ReactNode {
@@ -34,7 +34,7 @@ export function PersonPicker({ request }: { request?: DeletionRequest }): ReactN
   const { show, close } = useOwnDialog();
   const { nameOf, zoneOf } = useDeskSites();
   const [search, setSearch] = useState(request?.subjectName ?? '');
-  const people = usePeople(useSettled(search.trim()), request?.kind);
+  const people = usePeople(useDebounced(search.trim()), request?.kind);
   const { user } = useSignedIn();
   const others = people.data?.items.filter(({ id }) => id !== user.id);
 
@@ -55,7 +55,7 @@ export function PersonPicker({ request }: { request?: DeletionRequest }): ReactN
       secondAction={{ label: t('common:cancel'), onPress: close }}
     >
       <SearchField label={t('find.search')} value={search} onChange={setSearch} />
-      {!people.data && <Unread read={people} />}
+      {!people.data && <LoadingOrFailure read={people} />}
       {others?.length === 0 && <EmptyNotice icon="search" title={t('find.none')} hint={t('find.noneHint')} />}
       {others?.map((person) => (
         <Card key={person.id} onPress={() => choose(person)}>

@@ -2,7 +2,7 @@ import { newDeletionRequestSchema, personSchema } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { choicesOf, FormDialog } from '@/entities/register';
-import { Unread } from '@/entities/server-data';
+import { LoadingOrFailure } from '@/entities/server-data';
 import { useSignedIn } from '@/entities/session';
 import { Card, PagedSection } from '@/shared/ui';
 import { lodgeRequest, useOwnRequests } from '../api/privacy-calls';
@@ -42,7 +42,7 @@ export function OwnRequests(): ReactNode {
   const { t } = useTranslation('privacy');
   const timeZone = useSignedIn().sites[0]?.timezone ?? 'UTC';
   const read = useOwnRequests();
-  if (!read.data) return <Unread read={read} />;
+  if (!read.data) return <LoadingOrFailure read={read} />;
   return (
     <PagedSection title={t('own')} items={read.data.items}>
       {(request) => (

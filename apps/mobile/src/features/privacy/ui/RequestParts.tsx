@@ -1,9 +1,8 @@
 import type { DeletionRequest } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameCell } from '@/entities/register';
 import { formatDate, joinFacts } from '@/shared/lib/format';
-import { Column, StatusBadge, Text } from '@/shared/ui';
+import { Column, NameCell, StatusBadge, Text } from '@/shared/ui';
 
 const LOOKS = {
   waiting: { tone: 'waiting', icon: 'time' },

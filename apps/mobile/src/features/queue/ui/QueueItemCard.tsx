@@ -2,12 +2,11 @@ import type { QueueItem } from '@port-tally/sync';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncBadge } from '@/entities/scan';
-import { CargoCode } from '@/entities/stored-voyage';
 import { handheld } from '@/shared/api';
 import { queue } from '@/shared/i18n/en/queue';
 import { formatWhen, joinFacts } from '@/shared/lib/format';
 import { isKeyOf } from '@/shared/lib/is-key-of';
-import { Button, Card, Column, Row, Text } from '@/shared/ui';
+import { Button, Card, CargoCode, Column, Row, Text } from '@/shared/ui';
 
 export function QueueItemCard({ item, timeZone }: { item: QueueItem; timeZone: string }): ReactNode {
   const { t } = useTranslation(['queue', 'common']);

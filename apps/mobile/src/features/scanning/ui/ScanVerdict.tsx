@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   isCountedLine,
   LineProgress,
-  progressText,
   scanCaption,
   ScanCode,
   STANDING_LOOKS,
@@ -12,6 +11,7 @@ import {
   SyncBadge,
 } from '@/entities/scan';
 import { useShift } from '@/entities/shift';
+import { progressText } from '@/entities/voyage';
 import { handheld, useLiveOnScreen } from '@/shared/api';
 import { formatClock, joinFacts } from '@/shared/lib/format';
 import { Banner, Card, FactRows, Icon, Row, Text } from '@/shared/ui';

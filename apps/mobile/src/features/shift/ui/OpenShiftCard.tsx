@@ -1,9 +1,10 @@
 import type { ShiftView } from '@port-tally/sync';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReadyOffline, voyageCaption } from '@/entities/shift';
+import { ReadyOffline } from '@/entities/shift';
+import { voyageCaption } from '@/entities/voyage';
 import { handheld, useLive } from '@/shared/api';
-import { formatWhen, joinFacts } from '@/shared/lib/format';
+import { formatWhen } from '@/shared/lib/format';
 import { Column, Rule, StatusBadge, SummaryCard, Text } from '@/shared/ui';
 
 export function OpenShiftCard({ shift, site, voyage }: ShiftView): ReactNode {
@@ -17,7 +18,7 @@ export function OpenShiftCard({ shift, site, voyage }: ShiftView): ReactNode {
       />
       <Column gap={0}>
         <Text step="title">{voyage.vesselName}</Text>
-        <Text ink="second">{joinFacts(voyageCaption(voyage), site.name)}</Text>
+        <Text ink="second">{voyageCaption(voyage, site.name)}</Text>
       </Column>
       {onThisDevice && <ReadyOffline timeZone={site.timezone} />}
       <Rule />

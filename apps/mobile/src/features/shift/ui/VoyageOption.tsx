@@ -1,20 +1,10 @@
-import type { Measure, VoyagePlan } from '@port-tally/domain';
+import type { VoyagePlan } from '@port-tally/domain';
 import { radius, space, stroke } from '@port-tally/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { amountText } from '@/entities/scan';
-import { voyageCaption } from '@/entities/shift';
+import { expectedCargo, voyageCaption } from '@/entities/voyage';
 import { useTheme } from '@/shared/theme';
 import { Card, Column, Icon, Row, Text, Touchable } from '@/shared/ui';
-
-function expectedCargo(voyage: VoyagePlan): string {
-  const amounts: [Measure, number][] = [
-    ['cars', voyage.expectedUnits],
-    ['pieces', voyage.expectedPieces],
-    ['tonnes', voyage.expectedTonnes],
-  ];
-  return amounts.flatMap(([measure, amount]) => (amount > 0 ? amountText(measure, amount) : [])).join(' · ');
-}
 
 interface VoyageOptionProps {
   voyage: VoyagePlan;

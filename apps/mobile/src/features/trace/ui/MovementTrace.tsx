@@ -5,7 +5,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EventStep, foldPhotos } from '@/entities/audit-event';
-import { Unread } from '@/entities/server-data';
+import { LoadingOrFailure } from '@/entities/server-data';
 import { useTraceQuery } from '@/entities/trace-query';
 import { Column, EmptyNotice, SectionTitle, Text, useCardSlices } from '@/shared/ui';
 import { useTrace } from '../api/use-trace';
@@ -50,7 +50,7 @@ export function MovementTrace(): ReactNode {
     <Column gap={16}>
       <TraceSearch query={query} onSearch={search} />
       {query === '' && <EmptyNotice icon="git-commit-outline" title={t('start')} hint={t('startHint')} />}
-      {query !== '' && !trace && <Unread read={read} />}
+      {query !== '' && !trace && <LoadingOrFailure read={read} />}
       {trace && (
         <>
           <TraceSubjects lines={trace.lines} truck={trace.truck} />

@@ -2,7 +2,7 @@ import type { Trace } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/ui';
-import { cutOffOf } from '../model/earlier';
+import { cutOffOf } from '../model/cut-off';
 
 interface TracePagingProps {
   trace: Trace;

@@ -2,9 +2,9 @@ import { lineCode, type Trace } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CargoCode, LineStatus, showVoyage } from '@/entities/stored-voyage';
+import { LineStatus, showVoyage } from '@/entities/voyage';
 import { formatKg, joinFacts } from '@/shared/lib/format';
-import { Button, Column, Row, SummaryCard, Text, usePager } from '@/shared/ui';
+import { Button, CargoCode, Column, Row, SummaryCard, Text, usePager } from '@/shared/ui';
 
 const LINES_SHOWN = 3;
 

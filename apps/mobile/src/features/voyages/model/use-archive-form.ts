@@ -3,7 +3,7 @@ import type { ArchiveFilter } from '@port-tally/domain';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { i18n } from '@/shared/i18n';
-import { useSettled } from '@/shared/lib/use-settled';
+import { useDebounced } from '@/shared/lib/use-debounced';
 
 const dateSchema = z.iso.date();
 const asDate = (text: string): string | undefined => dateSchema.safeParse(text.trim()).data;
@@ -33,5 +33,5 @@ export function useArchiveForm(): ArchiveForm {
     defaultValues: { from: '', to: '', search: '' },
   });
   const [from, to, search] = useWatch({ control, name: ['from', 'to', 'search'] });
-  return { control, dates: { from: asDate(from), to: asDate(to) }, search: useSettled(search.trim()) };
+  return { control, dates: { from: asDate(from), to: asDate(to) }, search: useDebounced(search.trim()) };
 }

@@ -1,7 +1,7 @@
 import type { ArchiveFilter, ArchiveTotalsQuery, PeriodTotal } from '@port-tally/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Unread } from '@/entities/server-data';
+import { LoadingOrFailure } from '@/entities/server-data';
 import { formatCount, formatKgAsTonnes } from '@/shared/lib/format';
 import { ChoiceChips, EmptyNotice, PagedTable, type TableColumn } from '@/shared/ui';
 import { useArchiveTotals } from '../api/voyage-calls';
@@ -47,7 +47,7 @@ export function ArchiveTotals({ filter }: { filter: ArchiveFilter }): ReactNode 
         totals.data ? (
           <EmptyNotice icon="archive-outline" title={t('archive.noTotals')} />
         ) : (
-          <Unread read={totals} />
+          <LoadingOrFailure read={totals} />
         )
       }
     />

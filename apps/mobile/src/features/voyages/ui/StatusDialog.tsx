@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
 import { ChangeFailure, useServerChange } from '@/entities/server-data';
-import { VoyageBars } from '@/entities/stored-voyage';
+import { VoyageBars } from '@/entities/voyage';
 import { formatWhen } from '@/shared/lib/format';
 import { toast } from '@/shared/notifier';
 import { Banner, ConfirmDialog, FactRows } from '@/shared/ui';

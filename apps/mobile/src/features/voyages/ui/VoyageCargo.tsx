@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
 import { ServerTable } from '@/entities/server-data';
-import { showManifest } from '@/entities/stored-voyage';
+import { showManifest } from '@/entities/voyage';
 import { formatCount } from '@/shared/lib/format';
-import { useSettled } from '@/shared/lib/use-settled';
+import { useDebounced } from '@/shared/lib/use-debounced';
 import { Button, ChoiceChips, EmptyNotice, Field } from '@/shared/ui';
 import { useCargoList, useLines } from '../api/voyage-calls';
 import { cargoColumns, type CargoRow, type CargoView } from './cargo-columns';
@@ -30,7 +30,7 @@ export function VoyageCargo({ voyage }: { voyage: VoyageDetail }): ReactNode {
   const { list: asked } = useLocalSearchParams();
   const view = VIEWS.find((each) => each === asked) ?? (voyage.status === 'planned' ? 'lines' : 'missing');
   const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim());
+  const search = useDebounced(typed.trim());
   const lines = useLines(voyage, search, view === 'lines');
   const cargo = useCargoList(voyage, view === 'lines' ? 'missing' : view);
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDeskSites } from '@/entities/desk-site';
 import { ChangeFailure } from '@/entities/server-data';
-import { VoyageBars, VoyageStatus } from '@/entities/stored-voyage';
+import { VoyageBars, VoyageStatus } from '@/entities/voyage';
 import { ButtonPair, type ButtonProps, Row, Rule, SummaryCard, Text } from '@/shared/ui';
 import { exportTally } from '../api/voyage-calls';
 import { NEXT_CHANGE, type StatusChange } from '../model/voyage-actions';

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeskSites } from '@/entities/desk-site';
 import { type ServerList, ServerTable } from '@/entities/server-data';
-import { showVoyage, VoyageBars, VoyageStatus } from '@/entities/stored-voyage';
-import { joinFacts } from '@/shared/lib/format';
-import { Button, Column, EmptyNotice, type TableColumn, Text } from '@/shared/ui';
+import { showVoyage, VoyageBars, voyageCaption, VoyageStatus } from '@/entities/voyage';
+import { Button, EmptyNotice, NameCell, type TableColumn } from '@/shared/ui';
 
 interface VoyageTableProps {
   list: ServerList<Page<StoredVoyage>>;
@@ -22,13 +21,8 @@ export function VoyageTable({ list, status, emptyHint, above }: VoyageTableProps
     {
       title: t('list.vessel'),
       width: 200,
-      cell: ({ vesselName, voyageNo, direction, siteId }) => (
-        <Column gap={0}>
-          <Text step="strong">{vesselName}</Text>
-          <Text step="caption" ink="second">
-            {joinFacts(voyageNo, t(`direction.${direction}`), nameOf(siteId))}
-          </Text>
-        </Column>
+      cell: (voyage) => (
+        <NameCell name={voyage.vesselName} facts={voyageCaption(voyage, nameOf(voyage.siteId))} />
       ),
     },
     { title: t('list.status'), width: 150, cell: (voyage) => <VoyageStatus voyage={voyage} /> },

@@ -6,11 +6,11 @@ import {
   MEASURE_OF,
 } from '@port-tally/domain';
 import type { ReactNode } from 'react';
-import { CargoCode, formatAmount, LineStatus } from '@/entities/stored-voyage';
 import { TraceButton } from '@/entities/trace-query';
+import { formatAmount, LineStatus } from '@/entities/voyage';
 import { i18n } from '@/shared/i18n';
 import { formatCount, formatWhen } from '@/shared/lib/format';
-import { Column, type TableColumn, Text } from '@/shared/ui';
+import { CargoCode, Column, type TableColumn, Text } from '@/shared/ui';
 
 /** A row of any of the voyage's lists. */
 export type CargoRow = ListedCargo | ManifestLine;

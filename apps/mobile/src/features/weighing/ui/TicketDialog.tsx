@@ -12,7 +12,7 @@ import { Banner, Button, Dialog, FactRows } from '@/shared/ui';
 import { exceptionText, witnessWords } from '../model/ticket-words';
 import { TicketBadges } from './TicketCard';
 
-type Errand = 'photo' | 'witness' | 'void';
+type TicketAction = 'photo' | 'witness' | 'void';
 
 function TicketFacts({ ticket }: { ticket: TicketView }): ReactNode {
   const { t } = useTranslation('weighing');
@@ -38,18 +38,18 @@ function TicketFacts({ ticket }: { ticket: TicketView }): ReactNode {
   );
 }
 
-function TicketErrand({
+function TicketActionDialog({
   ticket,
-  errand,
+  action,
   onClose,
 }: {
   ticket: TicketView;
-  errand: Errand;
+  action: TicketAction;
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation('weighing');
   const { id, ticketNo, truckPlate, grossKg, grossFrame, tareKg, tareFrame, photoIds } = ticket;
-  switch (errand) {
+  switch (action) {
     case 'photo':
       return (
         <PhotoCapture
@@ -89,13 +89,13 @@ function TicketErrand({
 export function TicketDialog({ ticketId, onClose }: { ticketId: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation('weighing', { keyPrefix: 'ticket' });
   const ticket = useLive(useMemo(() => handheld.weighbridge.ticket(ticketId), [ticketId]));
-  const [errand, setErrand] = useState<Errand | null>(null);
+  const [action, setAction] = useState<TicketAction | null>(null);
   useTriggerRefused();
   if (!ticket) return null;
-  if (errand) return <TicketErrand ticket={ticket} errand={errand} onClose={() => setErrand(null)} />;
+  if (action) return <TicketActionDialog ticket={ticket} action={action} onClose={() => setAction(null)} />;
 
   const done = { label: t('done'), onPress: onClose };
-  const witness = { label: t('witness'), onPress: () => setErrand('witness') };
+  const witness = { label: t('witness'), onPress: () => setAction('witness') };
   return (
     <Dialog
       title={t('title', { ticketNo: ticket.ticketNo })}
@@ -103,9 +103,9 @@ export function TicketDialog({ ticketId, onClose }: { ticketId: string; onClose:
       {...(ticket.status === 'awaiting-witness' ? { secondAction: done, action: witness } : { action: done })}
     >
       <TicketFacts ticket={ticket} />
-      <PhotoStrip photoIds={ticket.photoIds} onAdd={() => setErrand('photo')} />
+      <PhotoStrip photoIds={ticket.photoIds} onAdd={() => setAction('photo')} />
       {ticket.status !== 'void' && (
-        <Button kind="outlined" label={t('void')} onPress={() => setErrand('void')} />
+        <Button kind="outlined" label={t('void')} onPress={() => setAction('void')} />
       )}
     </Dialog>
   );

@@ -59,10 +59,6 @@ export const admin = {
     expectedTonnes: 'Expected bulk',
     fromManifest: 'From the manifest',
     totalsHint: 'Leave a total empty and it follows the manifest.',
-    cars_one: '1 car',
-    cars_other: '{{figure}} cars',
-    pieces_one: '1 piece',
-    pieces_other: '{{figure}} pieces',
   },
   manifest: {
     title: 'Manifest',

@@ -20,11 +20,7 @@ export const handover = {
     incidents: 'Incidents logged',
     unsynced: 'Unsynced items',
   },
-  progress: {
-    cars: 'Voyage: {{tallied}} of {{expected}} cars',
-    pieces: 'Voyage: {{tallied}} of {{expected}} pieces',
-    tonnes: 'Voyage: {{tallied}} of {{expected}} t',
-  },
+  progress: 'Voyage: {{progress}}',
   lists: {
     incidents: 'Open incidents ({{count}})',
     drafts: 'Unfinished incident drafts ({{count}})',

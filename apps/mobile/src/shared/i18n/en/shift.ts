@@ -2,7 +2,6 @@ export const shift = {
   title: 'Site & Shift',
   site: 'Site',
   voyages: 'Open voyages',
-  direction: { load: 'Loading', discharge: 'Discharging' },
   start: 'Start shift',
   resume: 'Resume shift',
   dashboard: 'Open dashboard',

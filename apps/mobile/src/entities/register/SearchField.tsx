@@ -1,19 +1,6 @@
 import { LIMITS } from '@port-tally/domain';
 import type { ReactNode } from 'react';
-import { Column, Field, Text } from '@/shared/ui';
-
-export function NameCell({ name, facts }: { name: string; facts: string }): ReactNode {
-  return (
-    <Column gap={0}>
-      <Text step="strong">{name}</Text>
-      {facts !== '' && (
-        <Text step="caption" ink="second">
-          {facts}
-        </Text>
-      )}
-    </Column>
-  );
-}
+import { Field } from '@/shared/ui';
 
 interface SearchFieldProps {
   label: string;

@@ -1,20 +1,8 @@
-import { isVin, lineProgress, type ManifestLine } from '@port-tally/domain';
-import type { TypeStep } from '@port-tally/tokens';
+import { lineProgress, type ManifestLine } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBadge, Text, VinText } from '@/shared/ui';
-import { formatAmount } from './cargo-words';
-
-/** A VIN with its ending in bold; any other code, or a plate, bold throughout. */
-export function CargoCode({ code, step = 'strong' }: { code: string; step?: TypeStep }): ReactNode {
-  return isVin(code) ? (
-    <VinText vin={code} step={step} />
-  ) : (
-    <Text step={step} numberOfLines={3}>
-      {code}
-    </Text>
-  );
-}
+import { StatusBadge } from '@/shared/ui';
+import { formatAmount } from './voyage-words';
 
 export function LineStatus({ line }: { line: ManifestLine }): ReactNode {
   const { t } = useTranslation('voyage');

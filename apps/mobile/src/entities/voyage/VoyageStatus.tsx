@@ -1,9 +1,9 @@
 import type { StoredVoyage } from '@port-tally/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeskSites } from '../desk-site';
 import { formatDate } from '@/shared/lib/format';
 import { StatusBadge } from '@/shared/ui';
+import { useDeskSites } from '../desk-site';
 
 const LOOKS = {
   planned: { tone: 'waiting', icon: 'calendar' },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '@/shared/lib/format';
 import { Column, ProgressBar, Row, StatusBadge, Text } from '@/shared/ui';
-import { formatAmount } from './cargo-words';
+import { formatAmount } from './voyage-words';
 
 function MeasureBar({ progress, compact }: { progress: Progress; compact?: boolean | undefined }): ReactNode {
   const { t } = useTranslation('voyage');

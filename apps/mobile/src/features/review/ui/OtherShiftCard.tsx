@@ -6,7 +6,7 @@ import { handheld } from '@/shared/api';
 import { formatWhen, joinFacts } from '@/shared/lib/format';
 import { Button, Card, Text } from '@/shared/ui';
 
-export function OpenShiftCard({ view: { shift, site, voyage } }: { view: ShiftView }): ReactNode {
+export function OtherShiftCard({ view: { shift, site, voyage } }: { view: ShiftView }): ReactNode {
   const { t } = useTranslation('review', { keyPrefix: 'shift' });
   const [closing, setClosing] = useState(false);
   return (

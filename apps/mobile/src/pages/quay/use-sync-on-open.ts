@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { handheld } from '@/shared/api';
 
 /** One exchange on opening a screen that shows other handhelds' work, unless the battery is being saved. */
-export function useFreshNews(): void {
+export function useSyncOnOpen(): void {
   useEffect(() => {
     if (handheld.power.get().policy.mode === 'normal') void handheld.queue.sendQueued();
   }, []);

@@ -1,5 +1,5 @@
-export { formatAmount } from './cargo-words';
-export { CargoCode, LineStatus } from './LineParts';
+export { LineStatus } from './LineStatus';
 export { showManifest, showVoyage } from './show-voyage';
 export { VoyageBars } from './VoyageBars';
 export { VoyageStatus } from './VoyageStatus';
+export { expectedCargo, formatAmount, progressText, voyageCaption } from './voyage-words';

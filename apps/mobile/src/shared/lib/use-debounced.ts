@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 const TYPING_PAUSE_MS = 250;
 
 /** The text once typing has paused, so that a search asks the server once. */
-export function useSettled(text: string): string {
+export function useDebounced(text: string): string {
   const [settled, setSettled] = useState(text);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);

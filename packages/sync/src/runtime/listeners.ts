@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '../ports';
+
+export class Listeners<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  add = (listener: (event: Event) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  tell(event: Event): void {
+    for (const listener of [...this.listeners]) listener(event);
+  }
+}
