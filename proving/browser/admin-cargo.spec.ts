@@ -1,7 +1,8 @@
+import { HOUR } from '@port-tally/domain';
 import { succeeded } from '@port-tally/server/test-support/desk';
 import { carLines, expect, linesOf, SCREENS, test, vinNumbered } from './harness';
+import { workShift } from './harness/desk';
 import { fillIn, finish, openAdmin, pickCsv, pressInRow, rowOf } from './harness/office';
-import { shiftElsewhere } from './harness/quay-jobs';
 
 test.use({ viewport: SCREENS.desk });
 
@@ -10,7 +11,7 @@ test('a refused import names its rows, and a re-import is previewed before it is
   clerk: manager,
 }) => {
   const voyage = await terminal.openVoyage({ lines: carLines(1, 2, 3) });
-  const work = await shiftElsewhere(terminal, voyage);
+  const work = await workShift(terminal, voyage, { startedAt: Date.now() - HOUR });
   work.scanCar(3);
   await work.send();
   const before = await linesOf(terminal.manager, voyage);

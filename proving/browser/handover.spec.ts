@@ -1,6 +1,7 @@
-import { LIMITS } from '@port-tally/domain';
+import { HOUR, LIMITS } from '@port-tally/domain';
 import { carLines, expect, test, vinNumbered } from './harness';
-import { logIncident, region, shiftElsewhere, startAt } from './harness/quay-jobs';
+import { workShift } from './harness/desk';
+import { logIncident, region, startAt } from './harness/quay-jobs';
 
 const upTo = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
 
@@ -54,7 +55,7 @@ test('a 500-scan, 30-incident shift prints on one A4 page, and markup in a note 
     lines: carLines(...upTo(500)),
     vesselName: 'Long Name '.repeat(20).trim(),
   });
-  const work = await shiftElsewhere(terminal, voyage);
+  const work = await workShift(terminal, voyage, { startedAt: Date.now() - HOUR });
   const scanIds = upTo(500).map((serial) => work.scanCar(serial));
   for (const scanId of scanIds.slice(0, 30)) work.report({ category: 'damage', scanId, note: longNote });
   for (const truck of upTo(40)) {

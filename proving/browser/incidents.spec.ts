@@ -1,13 +1,7 @@
+import { HOUR } from '@port-tally/domain';
 import { expect, linesOf, test, vinNumbered } from './harness';
-import {
-  chooseCargo,
-  enterPin,
-  logIncident,
-  region,
-  shiftElsewhere,
-  startAt,
-  typeWeights,
-} from './harness/quay-jobs';
+import { workShift } from './harness/desk';
+import { chooseCargo, enterPin, logIncident, region, startAt, typeWeights } from './harness/quay-jobs';
 
 const VIN = vinNumbered(1);
 
@@ -132,7 +126,7 @@ test('acceptance check 12: a scanned, weighed and damaged car is traced in order
 
 test('a supervisor settles everything on the review list', async ({ terminal, clerk }) => {
   const voyage = await terminal.openVoyage();
-  const work = await shiftElsewhere(terminal, voyage, 13);
+  const work = await workShift(terminal, voyage, { startedAt: Date.now() - 13 * HOUR });
   const weighIn = (truckPlate: string, kg: number) =>
     work.write('weighing', { truckPlate, kg, pass: 'gross', source: 'indicator', rawFrame: '02' });
   weighIn('OLD 1', 31_000);

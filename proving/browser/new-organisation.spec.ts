@@ -1,26 +1,14 @@
-import { execFileSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
-import { createInterface } from 'node:readline';
-import type { Readable } from 'node:stream';
-import { fileURLToPath } from 'node:url';
 import { TEST_PASSWORD, TEST_PIN } from '@port-tally/server/test-support';
 import { makeScratch } from '@port-tally/server/test-support/scratch';
+import { COMMAND, spawnServer } from '../support/command';
 import { expect, SCREENS, test, vinNumbered } from './harness';
 import { fillIn, finish, openSection, pickCsv, rowOf } from './harness/office';
 import type { Terminal } from './harness/terminal';
 
-const TALLY = fileURLToPath(new URL('../../scripts/tally.js', import.meta.url));
 const CREATE =
   'create-organisation --code harbour --name Harbour --site Eastquay --timezone Europe/Amsterdam --admin chief';
-
-async function addressIn(output: Readable) {
-  for await (const line of createInterface(output)) {
-    const port = /https:\/\/\S+:(\d+)/.exec(line)?.[1];
-    if (port) return `https://127.0.0.1:${port}`;
-  }
-  throw new Error('The server did not start');
-}
 
 test.use({
   viewport: SCREENS.desk,
@@ -29,18 +17,10 @@ test.use({
   async terminal({}, use) {
     const scratch = await makeScratch();
     const env = { ...process.env, ...scratch.env, PORT_TALLY_LOG_LEVEL: 'error' };
-    execFileSync(process.execPath, [TALLY, ...CREATE.split(' ')], { env, input: TEST_PASSWORD });
-    const server = spawn(process.execPath, [TALLY, 'serve', '--port', '0'], {
-      env,
-      stdio: ['ignore', 'pipe', 'inherit'],
-    });
-    const exited = once(server, 'exit');
-    await use({
-      server: { url: await addressIn(server.stdout) },
-      organisation: { code: 'harbour' },
-    } as Terminal);
-    server.kill();
-    await exited;
+    execFileSync(process.execPath, [COMMAND, ...CREATE.split(' ')], { env, input: TEST_PASSWORD });
+    const server = await spawnServer(env);
+    await use({ server: { url: server.url }, organisation: { code: 'harbour' } } as Terminal);
+    await server.stop();
     await scratch.remove();
   },
 });

@@ -1,12 +1,7 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { connect, createServer, type AddressInfo, type Server } from 'node:net';
-import { join } from 'node:path';
-import { createInterface } from 'node:readline';
+import { connect, createServer, type Server } from 'node:net';
 import { pipeline } from 'node:stream';
-
-const COMMAND = join(import.meta.dirname, '../../scripts/tally.js');
+import { spawnServer } from '../support/command';
 
 export interface ServerNode {
   port: number;
@@ -18,34 +13,16 @@ export interface ServerNode {
 
 /** The command that ships, in a process of its own. */
 export async function startNode(env: Record<string, string>): Promise<ServerNode> {
-  const server = spawn(process.execPath, [COMMAND, 'serve', '--host', '127.0.0.1', '--port', '0'], {
-    env: { ...env, PORT_TALLY_LOG_LEVEL: 'error' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(server, 'exit');
-  for await (const line of createInterface(server.stdout)) {
-    const port = /is at https:.*:(\d+)/.exec(line)?.[1];
-    if (!port) continue;
-    return {
-      port: Number(port),
-      get isUp() {
-        return !server.killed;
-      },
-      peakMegabytes: () =>
-        (Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${server.pid}/status`, 'utf8'))?.[1]) * 1_024) /
-        1e6,
-      kill() {
-        server.kill('SIGKILL');
-        return exited;
-      },
-    };
-  }
-  throw new Error('The server did not start');
-}
-
-export async function listenOnLoopback(server: Server): Promise<number> {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return (server.address() as AddressInfo).port;
+  const { child, port, stop } = await spawnServer(env);
+  return {
+    port,
+    get isUp() {
+      return !child.killed;
+    },
+    peakMegabytes: () =>
+      (Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${child.pid}/status`, 'utf8'))?.[1]) * 1_024) / 1e6,
+    kill: () => stop('SIGKILL'),
+  };
 }
 
 /** Deals connections in turn to the nodes that are up, and leaves TLS to them. */

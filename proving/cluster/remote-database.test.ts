@@ -9,7 +9,7 @@ import { readSettings } from '@port-tally/server/installation/settings';
 import { bareMachine } from '@port-tally/server/test-support/backups';
 import { issueCertificate, loadAuthority } from '@port-tally/server/tls/local-authority';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { listenOnLoopback } from './cluster';
+import { listenOnLoopback } from '../support/loopback';
 
 const REMOTE = 'database.invalid';
 

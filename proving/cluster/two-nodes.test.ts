@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { Agent } from 'node:https';
 import { setTimeout as pause } from 'node:timers/promises';
 import { openInstallation } from '@port-tally/server/installation/open';
@@ -20,13 +21,15 @@ import {
   vinNumbered,
 } from '@port-tally/server/test-support/desk';
 import { issueKey } from '@port-tally/server/test-support/every-route/busy-site';
+import { jpeg } from '@port-tally/server/test-support/jpeg';
 import { loadAuthority } from '@port-tally/server/tls/local-authority';
 import { createHandheld } from '@port-tally/sync';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { jpeg, stored } from '../field/support/device';
+import { stored } from '../field/support/device';
 import { storageInMemory } from '../support/handheld-storage';
+import { listenOnLoopback } from '../support/loopback';
 import { networkThrough, nodePorts } from '../support/node-handheld';
-import { listenOnLoopback, loadBalancer, startNode } from './cluster';
+import { loadBalancer, startNode } from './cluster';
 
 const [VOYAGES, CLERKS_A_VOYAGE, CARS_A_CLERK] = [25, 8, 20];
 const CARS_A_VOYAGE = CLERKS_A_VOYAGE * CARS_A_CLERK;
@@ -174,7 +177,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two server processes on one Postg
           const { id } = stored(await app.scanning.scan(vinNumbered(serial)));
           scanIds.push(id);
           if (count === 7) {
-            const bytes = jpeg(200_000);
+            const bytes = jpeg(randomBytes(200_000));
             photos.set(await app.photos.add({ parentType: 'scan', parentId: id }, bytes), bytes);
           }
           if (count % 5 === 0) await app.queue.sendQueued();

@@ -1,24 +1,19 @@
 import { spawn, type ChildProcessByStdio } from 'node:child_process';
 import { once } from 'node:events';
-import { Agent } from 'node:https';
 import { createInterface, type Interface } from 'node:readline';
 import type { Readable } from 'node:stream';
-import { fileURLToPath } from 'node:url';
-import type { SignedIn } from '@port-tally/domain';
 import {
   makeScratch,
+  type Scratch,
   seedOrganisation,
   startTestServer,
   TEST_PASSWORD,
-  testClient,
-  type Scratch,
   type TestClient,
 } from '@port-tally/server/test-support';
-import { openVoyage, succeeded } from '@port-tally/server/test-support/desk';
+import { openVoyage } from '@port-tally/server/test-support/desk';
 import { onTestFinished } from 'vitest';
+import { COMMAND, signInAt } from '../support/command';
 import { MARK, type Posting } from './tireless-clerk';
-
-const COMMAND = fileURLToPath(new URL('../../scripts/tally.js', import.meta.url));
 
 /** A Node process that is watched through what it prints. */
 export class Process {
@@ -92,13 +87,8 @@ export class Installation {
     return server;
   }
 
-  async manager(): Promise<TestClient> {
-    const { serverAddress, authority, organisationCode } = this.posting;
-    const agent = new Agent({ ca: authority, keepAlive: true });
-    const credentials = { organisationCode, login: 'manager', password: TEST_PASSWORD };
-    const { accessToken } = await succeeded(
-      testClient(serverAddress, agent).post<SignedIn>('/auth/login', credentials),
-    );
-    return testClient(serverAddress, agent, accessToken);
+  manager(): Promise<TestClient> {
+    const { serverAddress: url, authority, organisationCode, password } = this.posting;
+    return signInAt({ url, authority }, { organisationCode, login: 'manager', password });
   }
 }

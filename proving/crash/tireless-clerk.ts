@@ -1,4 +1,5 @@
 import { Agent } from 'node:https';
+import { jpeg } from '@port-tally/server/test-support/jpeg';
 import { createHandheld, type Handheld } from '@port-tally/sync';
 import { storageIn } from '../support/handheld-storage';
 import { networkThrough, nodePorts, SetConditions } from '../support/node-handheld';
@@ -19,7 +20,7 @@ export interface Posting {
 export type Report = `${'lifting' | 'beeped' | 'photographed'} ${string}` | 'sending' | 'answered';
 
 export function photoOf(position: string): Buffer {
-  return Buffer.concat([Buffer.from('ffd8ffe000104a464946', 'hex'), Buffer.alloc(20_000, position)]);
+  return jpeg(Buffer.alloc(20_000, position));
 }
 
 /** Tallies lifts as fast as an encrypted, fsynced handheld takes them, and says what happens as it does. */

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { dirname } from 'node:path';
 import { TEST_PASSWORD, TEST_PIN } from '@port-tally/server/test-support';
 import { vinNumbered } from '@port-tally/server/test-support/desk';
+import { jpeg } from '@port-tally/server/test-support/jpeg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { random } from '@/shared/device/random';
 import { databaseFile } from '@/shared/device/storage/database-file';
@@ -12,7 +13,6 @@ import { Paths, wipeDevice } from '../../apps/mobile/test/stand-ins/expo-file-sy
 import { licenceOf } from '../browser/quay-cargo';
 import { storageInMemory } from '../support/handheld-storage';
 import { copyOf, findMarkers } from '../support/markers';
-import { jpeg } from './support/device';
 import { Terminal } from './support/terminal';
 
 vi.mock('expo', () => ({ requireOptionalNativeModule: () => null }));

@@ -1,6 +1,7 @@
 import { vinNumbered } from '@port-tally/server/test-support/desk';
+import { jpeg } from '@port-tally/server/test-support/jpeg';
 import { expect, test } from 'vitest';
-import { jpeg, stored } from './support/device';
+import { stored } from './support/device';
 import { SECOND, Terminal } from './support/terminal';
 
 test('acceptance check 8: an incident with no photo is refused, and stays a draft that the handover shows', async () => {

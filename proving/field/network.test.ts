@@ -1,6 +1,7 @@
+import { randomBytes } from 'node:crypto';
 import { Agent } from 'node:https';
+import { jpeg } from '@port-tally/server/test-support/jpeg';
 import { expect, test } from 'vitest';
-import { jpeg } from './support/device';
 import { BLACK_HOLE, LOST_REPLY, onPath, UNAVAILABLE } from './support/faulty-network';
 import { cars, DAY, HOUR, MINUTE, SECOND, Terminal } from './support/terminal';
 
@@ -191,7 +192,7 @@ test("a day's backlog gets through 256 kbit/s that drops every 30 s, records fir
   const terminal = await Terminal.open(cars(375));
   const clerk = await terminal.onShift();
   await clerk.setNetworked(false);
-  const photo = jpeg(400_000);
+  const photo = jpeg(randomBytes(400_000));
   for (let serial = 1; serial <= 375; serial += 1) {
     const scan = await clerk.scanCar(serial);
     if (serial <= 200) await clerk.photograph(scan, photo);

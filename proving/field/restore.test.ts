@@ -1,8 +1,8 @@
 import { startTestServer } from '@port-tally/server/test-support';
 import { backUpTo, bareMachine } from '@port-tally/server/test-support/backups';
 import { vinNumbered } from '@port-tally/server/test-support/desk';
+import { jpeg } from '@port-tally/server/test-support/jpeg';
 import { expect, test } from 'vitest';
-import { jpeg } from './support/device';
 import { cars, DAY, MINUTE, SECOND, Terminal } from './support/terminal';
 
 /** An embedded server, whose restore is onto a bare machine at the same address: PostgreSQL, where there is one. */

@@ -1,6 +1,7 @@
 import { vinNumbered } from '@port-tally/server/test-support/desk';
+import { jpeg } from '@port-tally/server/test-support/jpeg';
 import { expect, test } from 'vitest';
-import { jpeg, stored } from './support/device';
+import { stored } from './support/device';
 import { UNAVAILABLE } from './support/faulty-network';
 import { cars, SECOND, Terminal } from './support/terminal';
 

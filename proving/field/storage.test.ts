@@ -1,9 +1,9 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { jpeg } from '@port-tally/server/test-support/jpeg';
 import { expect, onTestFinished, test } from 'vitest';
 import { storageIn, storageInMemory } from '../support/handheld-storage';
-import { jpeg } from './support/device';
 import { onPath, UNAVAILABLE } from './support/faulty-network';
 import { ProbedStorage } from './support/storage-probes';
 import { cars, DAY, MINUTE, SECOND, Terminal } from './support/terminal';

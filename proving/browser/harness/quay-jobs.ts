@@ -1,7 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 import type { StandInWeight } from '@port-tally/domain';
 import { TEST_PIN, type TestUsername } from '@port-tally/server/test-support';
-import { ShiftWork, succeeded } from '@port-tally/server/test-support/desk';
+import { succeeded } from '@port-tally/server/test-support/desk';
 import type { Clerk } from './clerk';
 import type { Terminal } from './terminal';
 
@@ -16,19 +16,6 @@ export async function startAt(clerk: Clerk, job: string, login: TestUsername = '
   await clerk.signIn(login);
   await clerk.startShift();
   await clerk.press(job);
-}
-
-/** A shift begun on another handheld, whose writes go straight to the API. */
-export async function shiftElsewhere(
-  { server, organisation }: Terminal,
-  voyage: ShiftWork['voyage'],
-  hoursAgo = 1,
-): Promise<ShiftWork> {
-  return new ShiftWork(
-    await server.signIn(organisation, 'operator'),
-    voyage,
-    Date.now() - hoursAgo * 3_600_000,
-  );
 }
 
 export async function setIndicator({ server }: Terminal, hold: StandInWeight['hold']): Promise<void> {

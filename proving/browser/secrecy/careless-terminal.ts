@@ -1,10 +1,9 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
 import Database from 'better-sqlite3-multiple-ciphers';
+import { listenOnLoopback } from '../../support/loopback';
 import type { Markers } from '../../support/markers';
 
 // The control: the same kinds of storage and transport as the product's, with no encryption.
@@ -20,8 +19,7 @@ export async function serveCarelessly(folder: string): Promise<number> {
       reply.setHeader('content-type', 'text/html').end('<title>Tally</title>');
     });
   });
-  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
-  return (server.address() as AddressInfo).port;
+  return listenOnLoopback(server.unref());
 }
 
 /** Queues the markers in the browser's private file system, then sends them. */

@@ -1,17 +1,14 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { createHash, X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
-import { appendFileSync, mkdirSync, readFileSync } from 'node:fs';
-import { Agent } from 'node:https';
+import { appendFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { connect } from 'node:tls';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { expect } from '@playwright/test';
-import type { SignedIn } from '@port-tally/domain';
-import { testClient, type TestClient } from '@port-tally/server/test-support/client';
+import type { TestClient } from '@port-tally/server/test-support/client';
 import { carLines, openVoyage, succeeded, vinNumbered } from '@port-tally/server/test-support/desk';
 import { makeScratch } from '@port-tally/server/test-support/scratch';
+import { COMMAND, type SpawnedServer, signInAt, spawnServer } from '../../support/command';
 
 export const ORGANISATION_CODE = 'harbour';
 
@@ -34,15 +31,10 @@ export const MARKED = {
   handoverNote: 'Narwhalramp',
 };
 
-const COMMAND = fileURLToPath(new URL('../../../scripts/tally.js', import.meta.url));
-
-export interface ServedTerminal {
+export interface ServedTerminal extends SpawnedServer {
   /** Holds the data, keys, temporary files, log and backups. */
   folder: string;
-  port: number;
-  authority: string;
   run(...command: string[]): Promise<unknown>;
-  stop(): Promise<void>;
   remove(): Promise<void>;
 }
 
@@ -59,35 +51,15 @@ export async function serveTerminal(): Promise<ServedTerminal> {
   const organisation = `--code ${ORGANISATION_CODE} --name Harbour --site Quay --timezone UTC --admin admin`;
   await run('create-organisation', ...organisation.split(' '));
 
-  const server = spawn(process.execPath, [COMMAND, 'serve', '--host', '127.0.0.1', '--port', '0'], { env });
-  const closed = once(server, 'close');
-  appendFileSync(log, '');
-  for (const output of [server.stdout, server.stderr])
-    output.on('data', (said: Buffer) => appendFileSync(log, said));
-  await expect.poll(() => readFileSync(log, 'utf8')).toContain('fingerprint');
-
-  return {
-    folder,
-    port: Number(/is at https:\/\/[^:]+:(\d+)/.exec(readFileSync(log, 'utf8'))?.[1]),
-    authority: readFileSync(join(folder, 'data', 'local-authority.crt'), 'utf8'),
-    run,
-    async stop() {
-      server.kill();
-      await closed;
-    },
-    remove,
-  };
+  const server = await spawnServer(env, { onOutput: (chunk) => appendFileSync(log, chunk) });
+  return { ...server, folder, run, remove };
 }
 
 /** Adds the marked staff, truck and manifest, and gives the administrator's client. */
-export async function planMarkedVoyage({ port, authority }: ServedTerminal): Promise<TestClient> {
-  const client = (token?: string): TestClient =>
-    testClient(`https://127.0.0.1:${port}`, new Agent({ ca: authority }), token);
+export async function planMarkedVoyage(terminal: ServedTerminal): Promise<TestClient> {
   const { password } = MARKED;
-  const { accessToken, user } = await succeeded(
-    client().post<SignedIn>('/auth/login', { organisationCode: ORGANISATION_CODE, login: 'admin', password }),
-  );
-  const admin = client(accessToken);
+  const admin = await signInAt(terminal, { organisationCode: ORGANISATION_CODE, login: 'admin', password });
+  const { user } = admin.session;
   for (const [role, pin] of [['operator'], ['supervisor', MARKED.pin], ['manager']]) {
     const names = { username: `${MARKED.username}-${role}`, displayName: `${MARKED.userName} ${role}` };
     await succeeded(admin.post('/users', { ...names, role, siteIds: user.siteIds, password, pin }));

@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
+import { listenOnLoopback } from '../../support/loopback';
 import type { Haul } from '../../support/markers';
 
 export interface Wiretap {
@@ -21,9 +21,8 @@ export async function tap(serverPort: number): Promise<Wiretap> {
     const server = connect({ host: '127.0.0.1', port: serverPort, noDelay: true });
     pipeline(recorded(client), recorded(server), client, () => server.destroy());
   });
-  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
   return {
-    port: (relay.address() as AddressInfo).port,
+    port: await listenOnLoopback(relay.unref()),
     recording: () => new Map(streams.map((chunks, index) => [`stream ${index}`, Buffer.concat(chunks)])),
   };
 }

@@ -1,7 +1,7 @@
-import { randomBytes } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { TEST_PASSWORD } from '@port-tally/server/test-support';
 import { vinNumbered } from '@port-tally/server/test-support/desk';
+import { jpeg } from '@port-tally/server/test-support/jpeg';
 import {
   createHandheld,
   type Handheld,
@@ -19,10 +19,6 @@ import type { FaultyNetwork } from './faulty-network';
 
 /** Longer than any run of database calls that follows a reply. */
 const QUIET_TURNS = 50;
-
-export function jpeg(size = 2_000): Buffer {
-  return Buffer.concat([Buffer.from('ffd8ffe000104a464946', 'hex'), randomBytes(size)]);
-}
 
 export function stored(outcome: ScanOutcome): ScanView {
   if (outcome.kind !== 'stored') throw new Error(`The scan was not stored: ${outcome.kind}`);

@@ -7,9 +7,10 @@ import { verifyAuditTrail } from '../services/audit-check';
 import { keepHouse } from '../services/housekeeping';
 import { startTestServer, TEST_PIN } from '../test-support';
 import { backUpTo, bareMachine } from '../test-support/backups';
+import { succeeded } from '../test-support/desk';
 import { issueKey, openBusySite, PHOTO_BYTES, SITE_TEXT } from '../test-support/every-route/busy-site';
 import { inspectRows } from '../test-support/every-route/stored-rows';
-import { bodyOf, sendWrites } from '../test-support/quay';
+import { sendWrites } from '../test-support/quay';
 import { ensureRecoveryKey } from './recovery-key';
 
 const POSTGRES = process.env.TEST_DATABASE_URL;
@@ -50,7 +51,7 @@ const rowsOf = async ({ context }, { orgId }) => (await inspectRows(context)).du
 
 it.each(MOVES)('restores every row, photo, sign-in and the local authority, %s', async (_, from, to) => {
   const { server, org, ids, clerk, backUp } = await openTerminal(from);
-  const { next: cursor } = await bodyOf(clerk.get('/events'));
+  const { next: cursor } = await succeeded(clerk.get('/events'));
   const backup = await backUp();
   const copy = await restored(backup, to);
 
@@ -86,8 +87,8 @@ it('takes one moment of a server that keeps writing', async () => {
 
   const copy = await restored(backup);
   const admin = await copy.signIn(org, 'admin');
-  const { items } = await bodyOf(admin.get(`/scans?manifestLineId=${ids.line}&limit=10000`));
-  expect(await bodyOf(admin.get(`/voyages/${ids.voyage}`))).toMatchObject({ talliedPieces: items.length });
+  const { items } = await succeeded(admin.get(`/scans?manifestLineId=${ids.line}&limit=10000`));
+  expect(await succeeded(admin.get(`/voyages/${ids.voyage}`))).toMatchObject({ talliedPieces: items.length });
   expect(items.length).toBeGreaterThan(2_500);
   expect((await verifyAuditTrail(copy.context, org.orgId)).faults).toEqual([]);
 });
@@ -121,7 +122,9 @@ it('replays the erasures and revocations that came after the backup', async () =
   expect(await sendWrites(sameClerk, [laterDriver], { resent: true })).toEqual(['accepted']);
   const newAdmin = await copy.signIn(org, 'admin');
   for (const path of ['/people', '/drivers', '/deletion-requests']) {
-    expect(JSON.stringify(await bodyOf(newAdmin.get(path)))).not.toMatch(/Driver One|Driver Two|Operator B/);
+    expect(JSON.stringify(await succeeded(newAdmin.get(path)))).not.toMatch(
+      /Driver One|Driver Two|Operator B/,
+    );
   }
   await expect(copy.signIn(org, 'manager-b')).rejects.toThrow('account_disabled');
   await expect(copy.signIn(org, 'manager')).rejects.toThrow('bad_credentials');
@@ -156,7 +159,7 @@ it('refuses a wrong key, a damaged file or ledger, another region and existing d
   const { clerk, as, ids, ledger, backUp } = await openTerminal();
   const largePhoto = `ffffffff${randomUUID().slice(8)}`;
   await clerk.send(clerk.write('photo', { id: largePhoto, parentId: ids.scan }));
-  await bodyOf(clerk.put(`/photos/${largePhoto}`, Buffer.concat([PHOTO_BYTES, randomBytes(400_000)])));
+  await succeeded(clerk.put(`/photos/${largePhoto}`, Buffer.concat([PHOTO_BYTES, randomBytes(400_000)])));
   const backup = await backUp();
   await as.admin.delete(`/api-keys/${ids.apiKey}`);
   const machine = await bareMachine();

@@ -1,9 +1,10 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { seedOrganisation, startTestServer } from '../test-support';
+import { openVoyage, vinNumbered } from '../test-support/desk';
 import { INSIDERS, issueKey, openBusySite, SITE_TEXT } from '../test-support/every-route/busy-site';
 import { ROUTE_CASES, routeName, sampleRequest, sendRequest } from '../test-support/every-route/cases';
 import { inspectRows } from '../test-support/every-route/stored-rows';
-import { minutesAgo, openVoyage, sendWrites, testVin } from '../test-support/quay';
+import { minutesAgo, sendWrites } from '../test-support/quay';
 import { ROUTE_TABLE } from './route-table';
 
 let server, stored, onlyRead;
@@ -29,7 +30,10 @@ async function outsidersOf(site) {
   const outsiders = [];
   for (const [from, organisation, siteId, logins] of homes) {
     const admin = await server.signIn(organisation, 'admin');
-    const home = { siteId, voyageId: await openVoyage(admin, siteId, [{ lineNo: '1', cargoType: 'bulk' }]) };
+    const home = {
+      siteId,
+      voyageId: (await openVoyage(admin, siteId, [{ lineNo: '1', cargoType: 'bulk' }])).id,
+    };
     for (const login of logins) {
       const client = await server.signIn(organisation, login);
       const shift = clerk.write('shift', { ...home, startedAt: minutesAgo(60) });
@@ -88,7 +92,7 @@ describe.each(ROUTE_TABLE.map((route) => [routeName(route), route]))('%s', (name
   if (!allowed.includes('signedOut')) {
     it('shows and changes nothing of a site for callers from elsewhere', async () => {
       const ids = Object.values(site.ids);
-      const secrets = [...ids, SITE_TEXT, testVin(0)];
+      const secrets = [...ids, SITE_TEXT, vinNumbered(0)];
       const siteRows = async () =>
         (await stored.dump(site.org.orgId)).filter((row) => mentioned(ids, row).length > 0);
       const before = await siteRows();

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../test-support';
-import { bodyOf, minutesAgo, openQuay, sendWrites, testVin } from '../test-support/quay';
+import { succeeded, vinNumbered } from '../test-support/desk';
+import { minutesAgo, openQuay, sendWrites } from '../test-support/quay';
 import { setLicence } from './provisioning';
 
 let server;
@@ -14,7 +15,8 @@ beforeEach(async () => {
   clerk = await quay.onShift();
 });
 
-const changeOperator = (change) => bodyOf(quay.manager.patch(`/users/${quay.org.users.operator.id}`, change));
+const changeOperator = (change) =>
+  succeeded(quay.manager.patch(`/users/${quay.org.users.operator.id}`, change));
 const decide = (what, writes, who = quay.manager) =>
   who.post(`/held-work/${what}`, { writeIds: writes.map(({ writeId }) => writeId) });
 
@@ -22,7 +24,7 @@ describe('work that arrives after things have changed', () => {
   it.each([
     [
       'voyage_closed',
-      () => bodyOf(quay.manager.post(`/voyages/${quay.voyageId}/close`, { despiteOpenShifts: true })),
+      () => succeeded(quay.manager.post(`/voyages/${quay.voyageId}/close`, { despiteOpenShifts: true })),
     ],
     ['licence_inactive', () => setLicence(server.context, quay.org.orgId, quay.org.siteA, false)],
   ])('is late from a shift begun before %s, and held from one begun after', async (code, stop) => {
@@ -30,7 +32,7 @@ describe('work that arrives after things have changed', () => {
     await stop();
     expect(await clerk.upload(clerk.write('scan'))).toEqual(['accepted']);
     const afterwards = next.write('shift', { ...next.shift.record, startedAt: minutesAgo(-1) });
-    expect(await next.upload(afterwards, next.write('scan', { value: testVin(1) }))).toEqual([
+    expect(await next.upload(afterwards, next.write('scan', { value: vinNumbered(1) }))).toEqual([
       `held:${code}`,
       'held:depends_on_held',
     ]);
@@ -41,9 +43,9 @@ describe('work that arrives after things have changed', () => {
     expect(await quay.list('held-work')).toMatchObject([
       {
         userName: 'Supervisor A',
-        vesselName: 'Morning Tide',
+        vesselName: 'Test Carrier',
         reasons: [code],
-        writes: [{ kind: 'shift' }, { subject: testVin(1) }],
+        writes: [{ kind: 'shift' }, { subject: vinNumbered(1) }],
       },
     ]);
   });
@@ -51,7 +53,7 @@ describe('work that arrives after things have changed', () => {
   it.each([
     ['account_disabled', () => changeOperator({ disabled: true })],
     ['site_removed', () => changeOperator({ siteIds: [quay.org.siteB] })],
-    ['device_revoked', () => bodyOf(quay.manager.patch(`/devices/${clerk.deviceId}`, { revoked: true }))],
+    ['device_revoked', () => succeeded(quay.manager.patch(`/devices/${clerk.deviceId}`, { revoked: true }))],
   ])(
     'is held for %s, however often it is sent, and counts once a manager accepts it',
     async (code, change) => {

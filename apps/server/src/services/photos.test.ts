@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { LIMITS } from '@port-tally/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../test-support';
+import { jpeg } from '../test-support/jpeg';
 import { openQuay } from '../test-support/quay';
 
 let server;
@@ -13,8 +14,6 @@ beforeEach(async () => {
   quay = await openQuay(server);
   clerk = await quay.onShift();
 });
-
-const jpeg = (size = 2_000) => Buffer.concat([Buffer.from('ffd8ffe000104a464946', 'hex'), randomBytes(size)]);
 
 async function announced() {
   const id = randomUUID();
@@ -60,7 +59,7 @@ describe('photos', () => {
     const path = `/photos/${sixIds[0]}`;
     const page = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"></svg>');
     expect((await clerk.put(path, page, { 'content-type': 'image/jpeg' })).status).toBe(415);
-    expect((await clerk.put(path, jpeg(LIMITS.photoBytes))).status).toBe(413);
+    expect((await clerk.put(path, jpeg(randomBytes(LIMITS.photoBytes)))).status).toBe(413);
   });
 
   it('still upload for work that is held', async () => {

@@ -10,7 +10,7 @@ import {
 } from '@port-tally/domain';
 import type { TestClient, TestReply } from './client';
 
-// A manager's and a clerk's everyday calls, for the desk's tests and its benchmark.
+// A manager's and a clerk's everyday calls, for tests and benchmarks.
 
 export function vinNumbered(serial: number): string {
   return withCheckDigit(`XLVAB2C40V${String(serial).padStart(7, '0')}`);

@@ -1,5 +1,4 @@
-export { testClient, type TestClient, type TestReply } from './client';
-export { callDirectly } from './direct-call';
+export { testClient, type TestClient } from './client';
 export {
   CHEAP_HASHES,
   seedOrganisation,
@@ -11,4 +10,3 @@ export {
 export { makeScratch, type Scratch } from './scratch';
 export { startTestServer, type SignedInClient, type TestServer } from './test-server';
 export type { ServerContext } from '../context';
-export { openMemoryInstallation } from '../installation/open';

@@ -1,13 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import {
-  type ManifestLine,
-  MINUTE,
-  type Page,
-  type SyncReply,
-  type Voyage,
-  withCheckDigit,
-} from '@port-tally/domain';
-import type { TestClient, TestReply } from './client';
+import { type ManifestLine, MINUTE, type Page, type SyncReply, type Voyage } from '@port-tally/domain';
+import type { TestClient } from './client';
+import { openVoyage, succeeded, vinNumbered } from './desk';
 import { seedOrganisation, type TestOrganisation, type TestUsername } from './organisation';
 import type { SignedInClient, TestServer } from './test-server';
 
@@ -42,26 +36,24 @@ export interface Quay {
   list<Item>(name: string, query?: string): Promise<Item[]>;
 }
 
-export const testVin = (serial: number): string =>
-  withCheckDigit(`WVWZZZ1J0XW${String(serial).padStart(6, '0')}`);
 export const minutesAgo = (minutes: number): string => new Date(Date.now() - minutes * MINUTE).toISOString();
 
-export function carLines(count: number): object[] {
+export function carManifest(count: number): Partial<ManifestLine>[] {
   return Array.from({ length: count }, (_, n) => ({
     lineNo: `${n + 1}`,
     cargoType: 'vehicle',
-    vin: testVin(n),
+    vin: vinNumbered(n),
   }));
 }
 
-const MIXED_MANIFEST = [
-  ...carLines(4),
+export const MIXED_MANIFEST: Partial<ManifestLine>[] = [
+  ...carManifest(4),
   { lineNo: '5', cargoType: 'breakbulk', mark: 'COIL-7', description: 'Steel coils', expectedQty: 48 },
   { lineNo: '6', cargoType: 'bulk', description: 'Wheat', expectedQty: 500 },
 ];
 
 const USUAL: Record<string, () => object> = {
-  scan: () => ({ codeType: 'vin', value: testVin(0), holdPosition: 'Deck 3, lane 2' }),
+  scan: () => ({ codeType: 'vin', value: vinNumbered(0), holdPosition: 'Deck 3, lane 2' }),
   correction: () => ({ action: 'mistake', reason: 'Wrong car' }),
   driver: () => ({ licenceIdHash: 'ab'.repeat(32), name: 'Driver One' }),
   weighing: () => ({ truckPlate: 'AB 123', pass: 'gross', kg: 30_000, source: 'indicator' }),
@@ -70,37 +62,18 @@ const USUAL: Record<string, () => object> = {
   photo: () => ({ parentType: 'scan', takenAt: minutesAgo(0) }),
 };
 
-export async function bodyOf<Body>(call: Promise<TestReply<Body>>): Promise<Body> {
-  const { status, body, bytes } = await call;
-  if (status >= 300) throw new Error(`The server answered ${status}: ${bytes.toString()}`);
-  return body;
-}
-
 export async function sendWrites(client: TestClient, writes: unknown[], extra?: object): Promise<string[]> {
-  const { results } = await bodyOf(client.post<SyncReply>('/sync', { writes, ...extra }));
+  const { results } = await succeeded(client.post<SyncReply>('/sync', { writes, ...extra }));
   return results.map(({ status, code }) => (code ? `${status}:${code}` : status));
 }
 
-export async function openVoyage(
-  manager: TestClient,
-  siteId: string,
-  lines: object[] = MIXED_MANIFEST,
-): Promise<string> {
-  const { id } = await bodyOf(
-    manager.post<Voyage>('/voyages', { siteId, voyageNo: randomUUID(), vesselName: 'Morning Tide' }),
-  );
-  await bodyOf(manager.put(`/voyages/${id}/manifest`, { lines }));
-  await bodyOf(manager.post(`/voyages/${id}/open`));
-  return id;
-}
-
 /** A new organisation with an open voyage at its first site: four cars, steel coils and wheat. */
-export async function openQuay(server: TestServer, manifest?: object[]): Promise<Quay> {
+export async function openQuay(server: TestServer, manifest = MIXED_MANIFEST): Promise<Quay> {
   const org = await seedOrganisation(server.context);
   const manager = await server.signIn(org, 'admin');
-  const voyageId = await openVoyage(manager, org.siteA, manifest);
+  const { id: voyageId } = await openVoyage(manager, org.siteA, manifest);
   const list: Quay['list'] = async <Item>(name: string, query = '') =>
-    (await bodyOf(manager.get<Page<Item>>(`/${name}?limit=10000&${query}`))).items;
+    (await succeeded(manager.get<Page<Item>>(`/${name}?limit=10000&${query}`))).items;
 
   const clerk: Quay['clerk'] = async (login = 'operator') => {
     const client = await server.signIn(org, login);
@@ -138,7 +111,7 @@ export async function openQuay(server: TestServer, manifest?: object[]): Promise
       await started.send(started.shift);
       return started;
     },
-    voyage: () => bodyOf(manager.get<Voyage>(`/voyages/${voyageId}`)),
+    voyage: () => succeeded(manager.get<Voyage>(`/voyages/${voyageId}`)),
     list,
   };
 }

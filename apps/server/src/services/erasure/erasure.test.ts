@@ -7,9 +7,10 @@ import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { deriveKey } from '../../keys/cipher';
 import { ROUTE_TABLE } from '../../routes/route-table';
 import { makeScratch, startTestServer } from '../../test-support';
+import { succeeded } from '../../test-support/desk';
 import { openBusySite } from '../../test-support/every-route/busy-site';
 import { sampleRequest, sendRequest } from '../../test-support/every-route/cases';
-import { bodyOf, minutesAgo, openQuay } from '../../test-support/quay';
+import { minutesAgo, openQuay } from '../../test-support/quay';
 import { verifyAuditTrail } from '../audit-check';
 import { keepHouse } from '../housekeeping';
 
@@ -20,8 +21,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const erase = (admin, kind, id, requestId?) => bodyOf(admin.post('/erasures', { kind, id, requestId }));
-const lodge = (client, request) => bodyOf(client.post('/deletion-requests', request));
+const erase = (admin, kind, id, requestId?) => succeeded(admin.post('/erasures', { kind, id, requestId }));
+const lodge = (client, request) => succeeded(client.post('/deletion-requests', request));
 const driverNames = async (quay) => (await quay.list('drivers')).map(({ name }) => name);
 
 /** What an administrator gets from every route that reads, and from a full pull. */
@@ -53,11 +54,11 @@ it('leaves an erased driver and user in no reply or export, and keeps the tally 
   await erase(as.admin, 'driver', driverId, request.id);
   await erase(as.admin, 'user', ids.user);
   expect(await shown()).toEqual([]);
-  expect(await bodyOf(as.admin.get(`/voyages/${ids.voyage}`))).toMatchObject({ talliedUnits: 1 });
-  expect((await bodyOf(as.supervisor.get('/me/deletion-requests'))).items).toMatchObject([
+  expect(await succeeded(as.admin.get(`/voyages/${ids.voyage}`))).toMatchObject({ talliedUnits: 1 });
+  expect((await succeeded(as.supervisor.get('/me/deletion-requests'))).items).toMatchObject([
     { status: 'erased' },
   ]);
-  expect((await bodyOf(as.admin.get('/deletion-requests?status=waiting'))).items).toEqual([]);
+  expect((await succeeded(as.admin.get('/deletion-requests?status=waiting'))).items).toEqual([]);
 
   const trail = await verifyAuditTrail(server.context, org.orgId);
   await erase(as.admin, 'driver', driverId, request.id);
@@ -131,10 +132,10 @@ it('takes a repeated request once, and shows its author why it was declined', as
   expect((await manager.post('/erasures', mistaken)).status).toBe(400);
 
   await manager.post(`/deletion-requests/${request.id}/decline`, { note: 'A claim is open' });
-  expect((await bodyOf(clerk.get('/me/deletion-requests'))).items).toMatchObject([
+  expect((await succeeded(clerk.get('/me/deletion-requests'))).items).toMatchObject([
     { subjectName: 'Operator A', status: 'declined', decisionNote: 'A claim is open' },
   ]);
-  expect((await bodyOf(colleague.get('/me/deletion-requests'))).items).toEqual([]);
+  expect((await succeeded(colleague.get('/me/deletion-requests'))).items).toEqual([]);
 });
 
 it("leaves none of an erased person's sealed bytes in the embedded database's pages or log", async () => {

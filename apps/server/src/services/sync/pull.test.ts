@@ -1,7 +1,8 @@
 import { syncReplySchema } from '@port-tally/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../test-support';
-import { carLines, minutesAgo, openQuay, openVoyage, testVin } from '../../test-support/quay';
+import { openVoyage, vinNumbered } from '../../test-support/desk';
+import { carManifest, minutesAgo, MIXED_MANIFEST, openQuay } from '../../test-support/quay';
 
 let server;
 let quay;
@@ -34,19 +35,19 @@ describe('the pull', () => {
     expect(await pull(clerk, first.cursor)).toEqual({ changes: {}, cursor: first.cursor, more: false });
 
     const other = await quay.onShift('supervisor');
-    await other.send(other.write('scan', { value: testVin(1) }));
+    await other.send(other.write('scan', { value: vinNumbered(1) }));
     const { changes } = await pull(clerk, first.cursor);
     expect(changes).toEqual({
       shifts: [expect.objectContaining({ userName: 'Supervisor A' })],
-      scans: [expect.objectContaining({ value: testVin(1) })],
+      scans: [expect.objectContaining({ value: vinNumbered(1) })],
     });
   });
 
   it("sends back only those of a handheld's own scans that the server changed", async () => {
     const plain = clerk.write('scan');
-    const respelled = clerk.write('scan', { value: testVin(1).toLowerCase() });
-    const misfiled = clerk.write('scan', { value: testVin(2), manifestLineId: quay.lines[3].id });
-    const fromTomorrow = clerk.write('scan', { value: testVin(3), capturedAt: minutesAgo(-1_440) });
+    const respelled = clerk.write('scan', { value: vinNumbered(1).toLowerCase() });
+    const misfiled = clerk.write('scan', { value: vinNumbered(2), manifestLineId: quay.lines[3].id });
+    const fromTomorrow = clerk.write('scan', { value: vinNumbered(3), capturedAt: minutesAgo(-1_440) });
     const second = await pull(clerk, (await pull(clerk)).cursor, [plain, respelled, misfiled, fromTomorrow]);
     expect(idsOf(second.changes.scans)).toEqual(idsOf([respelled, misfiled, fromTomorrow]));
 
@@ -56,7 +57,7 @@ describe('the pull', () => {
   });
 
   it('misses nothing across pages while the voyage goes on changing', async () => {
-    quay = await openQuay(server, carLines(2_600));
+    quay = await openQuay(server, carManifest(2_600));
     const other = await quay.onShift('supervisor');
     const scans = quay.lines.map(({ vin }) => other.write('scan', { value: vin }));
     await other.send(...scans);
@@ -65,7 +66,7 @@ describe('the pull', () => {
     const pages = [await pull(clerk)];
     await other.send(
       other.write('photo', { parentId: scans[7].record.id }),
-      other.write('scan', { value: testVin(9_999) }),
+      other.write('scan', { value: vinNumbered(9_999) }),
     );
     while (pages.at(-1).more) pages.push(await pull(clerk, pages.at(-1).cursor));
 
@@ -92,7 +93,7 @@ describe('the pull', () => {
     );
     await supervisor.send(closing(settled));
 
-    const nextVoyage = await openVoyage(quay.manager, quay.org.siteA);
+    const nextVoyage = (await openVoyage(quay.manager, quay.org.siteA, MIXED_MANIFEST)).id;
     const { changes, cursor } = await pull(supervisor, undefined, [], nextVoyage);
     expect([changes.incidents, changes.weighings, changes.tickets, changes.shifts].map(idsOf)).toEqual(
       [[open], [waiting], [typed], [clerk.shift, supervisor.shift]].map(idsOf),

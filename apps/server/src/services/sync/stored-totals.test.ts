@@ -2,7 +2,8 @@ import { countTally, inLineUnits } from '@port-tally/domain';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { startTestServer, TEST_PIN } from '../../test-support';
-import { minutesAgo, openQuay, sendWrites, testVin } from '../../test-support/quay';
+import { vinNumbered } from '../../test-support/desk';
+import { minutesAgo, openQuay, sendWrites } from '../../test-support/quay';
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));
@@ -50,7 +51,7 @@ async function toWrite({ what, pick, minute }, clerk, quay, made) {
     clerk.write(kind, { capturedAt: minutesAgo(minute), reason: 'Test', ...fields });
   const quantity = 1 + (pick % 4);
   const scanId = earlier('scan')?.id;
-  if (what === 'car') return write('scan', { value: testVin(2 + (pick % 4)) });
+  if (what === 'car') return write('scan', { value: vinNumbered(2 + (pick % 4)) });
   if (what === 'lift')
     return write('scan', { codeType: 'qr', value: pick % 3 ? 'COIL-7' : 'CRATE-1', quantity });
   if (what === 'correction')
@@ -75,7 +76,12 @@ async function disturb(what, { manager, voyageId, org, lines, list }) {
   if (what === 'close') await manager.post(`/voyages/${voyageId}/close`, { despiteOpenShifts: true });
   if (what === 'disable') await manager.patch(`/users/${org.users.operator.id}`, { disabled: true });
   if (what === 'list-stray')
-    await manager.post('/manifest-lines', { voyageId, lineNo: '7', cargoType: 'vehicle', vin: testVin(4) });
+    await manager.post('/manifest-lines', {
+      voyageId,
+      lineNo: '7',
+      cargoType: 'vehicle',
+      vin: vinNumbered(4),
+    });
   if (what === 'withdraw')
     await manager.put(`/manifest-lines/${lines[2].id}`, { ...lines[2], withdrawn: true });
   if (what !== 'accept') return;

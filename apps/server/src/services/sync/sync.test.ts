@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../test-support';
-import { carLines, minutesAgo, openQuay, openVoyage, sendWrites, testVin } from '../../test-support/quay';
+import { openVoyage, vinNumbered } from '../../test-support/desk';
+import { carManifest, minutesAgo, MIXED_MANIFEST, openQuay, sendWrites } from '../../test-support/quay';
 
 let server;
 let quay;
@@ -39,7 +40,7 @@ describe('a batch of writes', () => {
         shiftId,
         capturedAt,
         codeType: 'vin',
-        value: testVin(1).toLowerCase(),
+        value: vinNumbered(1).toLowerCase(),
         manifestLineId: quay.lines[2].id,
         unmanifested: true,
       },
@@ -69,7 +70,7 @@ describe('a batch of writes', () => {
     expect(await clerk.send(...writes)).toEqual(Array(4).fill('accepted'));
     const author = { userId: users.operator.id, deviceId: clerk.deviceId };
     expect(await quay.list('scans')).toMatchObject([
-      { ...author, value: testVin(1), manifestLineId: quay.lines[1].id, unmanifested: false, capturedAt },
+      { ...author, value: vinNumbered(1), manifestLineId: quay.lines[1].id, unmanifested: false, capturedAt },
     ]);
     expect(await quay.list('tickets')).toMatchObject([
       { netKg: 18_000, witnessUserId: null, status: 'awaiting-witness', shiftId },
@@ -99,7 +100,7 @@ describe('a batch of writes', () => {
   });
 
   it('keeps every scan and counts each car once when handhelds race with gzipped batches', async () => {
-    quay = await openQuay(server, carLines(600));
+    quay = await openQuay(server, carManifest(600));
     const clerks = [await quay.onShift(), await quay.onShift('supervisor')];
     const zipped = { 'content-type': 'application/json', 'content-encoding': 'gzip' };
     const replies = await Promise.all(
@@ -177,9 +178,9 @@ describe('a batch of writes', () => {
   );
 
   it('matches a stray car when the manifest comes to list it', async () => {
-    await clerk.send(clerk.write('scan', { value: testVin(9) }));
+    await clerk.send(clerk.write('scan', { value: vinNumbered(9) }));
     expect(await quay.voyage()).toMatchObject({ talliedUnits: 0, unmanifestedCount: 1 });
-    await quay.manager.put(`/voyages/${quay.voyageId}/manifest`, { lines: carLines(10) });
+    await quay.manager.put(`/voyages/${quay.voyageId}/manifest`, { lines: carManifest(10) });
     expect(await quay.voyage()).toMatchObject({ talliedUnits: 1, unmanifestedCount: 0 });
   });
 
@@ -209,7 +210,7 @@ describe('whose work a write may touch', () => {
     const { siteB } = quay.org;
     const away = {
       siteId: siteB,
-      voyageId: await openVoyage(await server.signIn(quay.org, 'manager-b'), siteB),
+      voyageId: (await openVoyage(await server.signIn(quay.org, 'manager-b'), siteB, MIXED_MANIFEST)).id,
     };
     const stranger = await quay.clerk('operator-b');
     const theirs = stranger.write('scan', away);
@@ -260,17 +261,20 @@ describe('whose work a write may touch', () => {
       'refused:unknown_reference',
     ]);
     expect(
-      await outsider.send({ ...outsider.write('scan', { id, value: testVin(2) }), writeId: scan.writeId }),
+      await outsider.send({
+        ...outsider.write('scan', { id, value: vinNumbered(2) }),
+        writeId: scan.writeId,
+      }),
     ).toEqual(['accepted']);
-    expect(await quay.list('scans')).toMatchObject([{ id, value: testVin(0) }]);
+    expect(await quay.list('scans')).toMatchObject([{ id, value: vinNumbered(0) }]);
   });
 
   it('lets operators correct only their own open shift, and supervisors any', async () => {
     const supervisor = await quay.onShift('supervisor');
     const scans = [0, 1].map((serial) =>
-      clerk.write('scan', { value: testVin(serial), capturedAt: minutesAgo(30) }),
+      clerk.write('scan', { value: vinNumbered(serial), capturedAt: minutesAgo(30) }),
     );
-    const theirs = supervisor.write('scan', { value: testVin(2) });
+    const theirs = supervisor.write('scan', { value: vinNumbered(2) });
     const voiding = (who, scan, minutes) =>
       who.write('correction', { scanId: scan.record.id, capturedAt: minutesAgo(minutes) });
     await supervisor.send(theirs);

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { DeletionRequest, IssuedApiKey, Truck, Witnessed } from '@port-tally/domain';
 import { found } from '../../failure';
 import type { TestClient } from '../client';
+import { openVoyage, succeeded, vinNumbered } from '../desk';
 import { TEST_PIN, type TestOrganisation } from '../organisation';
-import { bodyOf, openQuay, openVoyage, testVin, type Clerk, type Quay } from '../quay';
+import { type Clerk, MIXED_MANIFEST, openQuay, type Quay } from '../quay';
 import type { TestServer } from '../test-server';
 
 export const INSIDERS = [
@@ -53,13 +54,13 @@ export interface BusySite {
 }
 
 export function issueKey(admin: TestClient, access: string, siteId: string): Promise<IssuedApiKey> {
-  return bodyOf(admin.post('/api-keys', { name: 'Terminal system', access, siteIds: [siteId] }));
+  return succeeded(admin.post('/api-keys', { name: 'Terminal system', access, siteIds: [siteId] }));
 }
 
 async function holdOneWrite({ manager, onShift }: Quay): Promise<string> {
   const lost = await onShift();
-  await bodyOf(manager.patch(`/devices/${lost.deviceId}`, { revoked: true }));
-  const write = lost.write('scan', { value: testVin(1) });
+  await succeeded(manager.patch(`/devices/${lost.deviceId}`, { revoked: true }));
+  const write = lost.write('scan', { value: vinNumbered(1) });
   await lost.upload(write);
   return write.writeId;
 }
@@ -78,10 +79,10 @@ export async function openBusySite(server: TestServer): Promise<BusySite> {
   const correction = clerk.write('correction', { scanId: scan.record.id, reason: SITE_TEXT });
   const answers = await clerk.send(scan, driver, weighing, ticket, manualTicket, incident, correction);
   if (answers.some((answer) => answer !== 'accepted')) throw new Error(`Seeding failed: ${answers.join()}`);
-  await bodyOf(clerk.put(`/photos/${photo}`, PHOTO_BYTES));
+  await succeeded(clerk.put(`/photos/${photo}`, PHOTO_BYTES));
 
-  const closedVoyage = await openVoyage(admin, org.siteA);
-  await bodyOf(admin.post(`/voyages/${closedVoyage}/close`, {}));
+  const closedVoyage = (await openVoyage(admin, org.siteA, MIXED_MANIFEST)).id;
+  await succeeded(admin.post(`/voyages/${closedVoyage}/close`, {}));
   const [readKey, writeKey] = [
     await issueKey(admin, 'read', org.siteA),
     await issueKey(admin, 'write', org.siteA),
@@ -89,7 +90,7 @@ export async function openBusySite(server: TestServer): Promise<BusySite> {
   return {
     org,
     clerk,
-    truckId: (await bodyOf(admin.post<Truck>('/trucks', { plate: 'AB 123', registryTareKg: 11_500 }))).id,
+    truckId: (await succeeded(admin.post<Truck>('/trucks', { plate: 'AB 123', registryTareKg: 11_500 }))).id,
     driverId: driver.record.id,
     ids: {
       site: org.siteA,
@@ -104,11 +105,12 @@ export async function openBusySite(server: TestServer): Promise<BusySite> {
       incident: incident.record.id,
       photo,
       heldWrite: await holdOneWrite(quay),
-      witness: (await bodyOf(clerk.post<Witnessed>('/pin/verify', { pin: TEST_PIN }))).witnessId,
+      witness: (await succeeded(clerk.post<Witnessed>('/pin/verify', { pin: TEST_PIN }))).witnessId,
       user: org.users.operator.id,
       supervisor: org.users.supervisor.id,
       device: clerk.deviceId,
-      deletionRequest: (await bodyOf(clerk.post<DeletionRequest>('/deletion-requests', { kind: 'user' }))).id,
+      deletionRequest: (await succeeded(clerk.post<DeletionRequest>('/deletion-requests', { kind: 'user' })))
+        .id,
       apiKey: readKey.id,
     },
     as: {

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { WriteKind } from '@port-tally/domain';
 import type { Route } from '../../http/route';
 import type { TestClient, TestReply } from '../client';
+import { vinNumbered } from '../desk';
 import { TEST_PASSWORD, TEST_PIN } from '../organisation';
-import { carLines, minutesAgo, testVin, type TestWrite } from '../quay';
+import { carManifest, minutesAgo, type TestWrite } from '../quay';
 import { INSIDERS, PHOTO_BYTES, type BusySite, type Insider } from './busy-site';
 
 // Who may call each route, written down apart from the routes' own policies, with one good request for each.
@@ -64,7 +65,7 @@ const byVoyage = ({ ids }: BusySite): SampleRequest => ({
 const theVoyage = ({ ids }: BusySite): SampleRequest => ({ id: ids.voyage });
 const loadList = ({ ids }: BusySite): SampleRequest => ({
   id: ids.voyage,
-  body: Buffer.from(`VIN,Description\n${testVin(0)},Hatchback\n`),
+  body: Buffer.from(`VIN,Description\n${vinNumbered(0)},Hatchback\n`),
 });
 const voyageForm = ({ ids }: BusySite): object => ({
   siteId: ids.site,
@@ -136,7 +137,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   'PUT /manifest-lines/:id': [PLANNERS, (site) => ({ id: site.ids.line, body: lineForm(site) })],
   'POST /voyages/:id/manifest-preview': [PLANNERS, loadList],
   'POST /voyages/:id/manifest-import': [PLANNERS, loadList],
-  'PUT /voyages/:id/manifest': [PLANNERS, ({ ids }) => ({ id: ids.voyage, body: { lines: carLines(2) } })],
+  'PUT /voyages/:id/manifest': [PLANNERS, ({ ids }) => ({ id: ids.voyage, body: { lines: carManifest(2) } })],
   'GET /trucks': [READERS],
   'POST /trucks': [PLANNERS, () => ({ body: truckForm() })],
   'PUT /trucks/:id': [PLANNERS, ({ truckId }) => ({ id: truckId, body: truckForm() })],
@@ -150,7 +151,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   ],
   'GET /voyages/:id/cargo': [REVIEWERS, ({ ids }) => ({ id: ids.voyage, query: { list: 'missing' } })],
   'GET /voyages/:id/tally.csv': [REVIEWERS, theVoyage],
-  'GET /trace': [REVIEWERS, () => ({ query: { query: testVin(0) } })],
+  'GET /trace': [REVIEWERS, () => ({ query: { query: vinNumbered(0) } })],
   'GET /archive/voyages': [DESK, bySite],
   'GET /archive/totals': [DESK, bySite],
 
