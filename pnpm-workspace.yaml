@@ -10,5 +10,6 @@ onlyBuiltDependencies: [better-sqlite3-multiple-ciphers]
 patchedDependencies:
   # Deletes the browser's database when it cannot take hold of the files, as during a reload.
   '@evolu/sqlite-wasm@2.2.4': patches/@evolu__sqlite-wasm@2.2.4.patch
-  # On Android, scanning stalls after an empty frame and each remount leaks a decoder. Fixed in 58.0.9.
+  # On Android, scanning stalls after an empty frame and each remount leaks a decoder (both fixed in 58.0.9).
+  # Each remount also leaks the camera's view, which the activity keeps with its torch setting.
   expo-camera@57.0.6: patches/expo-camera@57.0.6.patch
