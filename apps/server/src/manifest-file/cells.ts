@@ -25,6 +25,7 @@ export function isBlank(cell: string): boolean {
 /** Lower-case words without accents or punctuation, with every spelling of "number" as `no`. */
 export function wordsOf(text: string): string[] {
   return text
+    .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
     .replace(/#|№|\bn[°º]/gi, ' no ')
     .normalize('NFKD')
     .toLowerCase()

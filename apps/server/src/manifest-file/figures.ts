@@ -1,7 +1,7 @@
 import { quoted, type Read } from './result';
 import { readUnit, type Unit } from './units';
 
-type DecimalMark = 'point' | 'comma';
+export type DecimalMark = 'point' | 'comma';
 
 /** A number cell read both ways. A reading is null where that decimal mark makes no sense of it. */
 export interface Figure extends Record<DecimalMark, number | null> {
@@ -14,6 +14,8 @@ export interface NumberStyle {
   /** Null when no figure in the file settles it. */
   mark: DecimalMark | null;
   mixed: boolean;
+  /** What weaker signs point to. A figure read by it is reported. */
+  likely: DecimalMark | null;
 }
 
 const WHOLE = /^\d{1,15}$/;
@@ -39,7 +41,7 @@ export function readFigure(text: string): Figure | null {
 }
 
 /** Figures that can be read only one way, such as 812,5 or 2,400,000, decide for those like 1,200. */
-export function decideNumberStyle(cells: Iterable<string>): NumberStyle {
+export function decideNumberStyle(cells: Iterable<string>, likely: DecimalMark | null): NumberStyle {
   const votes = { point: 0, comma: 0 };
   let first: DecimalMark | null = null;
   for (const cell of cells) {
@@ -50,10 +52,11 @@ export function decideNumberStyle(cells: Iterable<string>): NumberStyle {
     first ??= mark;
   }
   const commoner = votes.point > votes.comma ? 'point' : 'comma';
-  return { mark: votes.point === votes.comma ? first : commoner, mixed: votes.point > 0 && votes.comma > 0 };
+  const mixed = votes.point > 0 && votes.comma > 0;
+  return { mark: votes.point === votes.comma ? first : commoner, mixed, likely: mixed ? null : likely };
 }
 
-/** Where the file leaves the decimal mark open, a figure is taken only if just one reading is `possible`. */
+/** Where the file leaves the decimal mark open, the one `possible` reading is taken, else the likely one. */
 export function settleFigure(
   figure: Figure,
   style: NumberStyle,
@@ -71,8 +74,9 @@ export function settleFigure(
     };
   }
 
-  const [value, rival] = readings.filter(possible);
-  if (value !== undefined && rival === undefined) {
+  const [first = null, rival] = readings.filter(possible);
+  const value = rival === undefined ? first : style.likely && figure[style.likely];
+  if (value !== null) {
     return {
       value,
       warning: `${quoted(text)} was read as ${value}: the file does not settle its decimal mark.`,

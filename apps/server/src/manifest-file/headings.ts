@@ -31,17 +31,20 @@ export interface Meaning {
   provenBy?: (cell: string) => boolean;
 }
 
-const QTY = '(?:qty|qnty|qte|quantity|quantities|quantite|count|menge|anzahl)';
+const QTY = '(?:qty|qnty|qte|quant?|quantity|quantities|quantite|count|menge|anzahl)';
 const PACKAGE = '(?:pkg|pkge|pack|package)';
-const PACKAGES = `(?:${PACKAGE}s|colli|bundles|bdls|bags|bales|cartons|ctns|cases|crates|coils|pallets|drums|rolls)`;
-const PIECES = '(?:units|pcs|pieces|items|vehicles|cars)';
-const STATED = '(?:total|ttl|expected|manifest(?:ed)?|declared|booked|planned|shipped|cargo|bl)?';
+const PACKAGES = `(?:${PACKAGE}s|colli|bundles|bdls|bags|bales|boxes|cartons|ctns|cases|crates|coils|pallets|plts|skids|drums|reels|rolls)`;
+const PIECES = '(?:units|pcs|pces|pieces|items|vehicles|cars)';
+const STATED =
+  '(?:total|tot|ttl|exp(?:ected)?|outer|manifest(?:ed)?|declared|booked|planned|shipped|cargo|bl)?';
 const WEIGHT = '(?:weight|wt|wgt|wght|mass|gewicht)';
 const CHASSIS =
   '(?:vins?|chass?iss?|frame|fahrgestell|vehicleid(?:ent(?:ification)?)?(?=no|$))(?:no|code|id)?';
+const VEHICLE = '(?:vehicle|veh|car)';
 const DESCRIPTION = '(?:descriptions?|descr?|particulars)';
 
 const isFigure = (cell: string): boolean => readFigure(cell) !== null;
+const isItemLabel = (cell: string): boolean => isLineNumber(cell) || /^[A-Z]$|^[A-Z]{3}-\d{1,4}$/.test(cell);
 const isCargoType = (cell: string): boolean => readCargoType(cell) !== null;
 const counted = (things: string): string => `${STATED}(?:(?:no|${QTY})(?:of|in)?${things}+|${things}${QTY})`;
 
@@ -51,23 +54,23 @@ type Spelling = [Field, string, Meaning['provenBy']?];
 const SPELLINGS: Spelling[] = [
   [
     'vin',
-    `(?:vehicle|car|unit|full|serial(?:no)?)?${CHASSIS}(?:(?:or|and)?(?:${CHASSIS}|serial(?:no)?)){0,2}`,
+    `(?:${VEHICLE}|unit|full|serial(?:no)?)?${CHASSIS}(?:(?:or|and)?(?:${CHASSIS}|serial(?:no)?)){0,2}`,
   ],
-  [
-    'lineNo',
-    '(?:manifest)?(?:line|ln|lineitem|item|pos|seq|sequence)no|pos|seq|sequence|(?:sr|sl|s|ser|lfd)no',
-  ],
-  [
-    'lineNo',
-    'no|(?:manifest)?line|ln|lineitem|item|sr|sl|sn|row(?:no)?|serial(?:no)?|position',
-    isLineNumber,
-  ],
+  ['lineNo', '(?:manifest|cargo)?(?:line|ln|lineitem)(?:no|id|ref)'],
+  // Beside "Line", an "Item No" is the shipper's article number.
+  ['lineNo', '(?:manifest|cargo)?line|ln|lineitem', isItemLabel],
+  ['lineNo', '(?:manifest|cargo)?(?:item|itm|seq|sequence)no|seq|sequence|(?:srl?|sl|s|ser|lfd)no'],
+  // "Pos" may also be the stowage position.
+  ['lineNo', 'pos(?:no)?|no', isLineNumber],
+  ['lineNo', '(?:manifest|cargo)?(?:item|itm)', isItemLabel],
+  ['lineNo', 'li|srl?|sl|sn|ser|index|(?:row|serial|position|entry)(?:no)?', isLineNumber],
   [
     'billOfLading',
     '(?:house|master|ocean|h|m)?(?:bl|bol|bsl|blading|bills?oflading|(?:sea)?waybill)(?:no|ref)?',
   ],
   ['cargoType', 'cargo(?:type|category|class|kind)|(?:type|kind|category)ofcargo|ladungsart'],
   ['cargoType', '(?:commodity|goods|freight|load)?(?:type|category|class|kind)|mode|cargo', isCargoType],
+  ['cargoType', '(?:type|kind)ofgoods', isCargoType],
   ['containerNo', '(?:container|cntr|ctnr|cont)(?:no|id)?'],
   ['mark', '(?:shipping|cargo|case)?(?:marks?|markings?|mks)(?:and)?(?:no)?'],
   ['mark', `(?:coil|case|crate|bundle|tag|${PACKAGE})(?:no|id)`],
@@ -78,21 +81,22 @@ const SPELLINGS: Spelling[] = [
   ['port', '(?:portof|final)?dest(?:ination)?(?:port)?|discharge|port'],
   [
     'description',
-    `(?:cargo|goods|item|commodity|product|material|vehicle|unit)?${DESCRIPTION}(?:of(?:goods|cargo))?`,
+    `(?:cargo|goods|item|commodity|product|material|${VEHICLE}|unit)?${DESCRIPTION}(?:of(?:goods|cargo))?`,
   ],
   [
     'description',
-    '(?:cargo|goods|commodity|product|item)(?:name|details)|(?:name|nature)of(?:goods|cargo|commodity)',
+    '(?:cargo|goods|commodity|product|item)(?:name|details)|(?:name|nature|kind|type)of(?:goods|cargo|commodity)|saidtocontain',
   ],
   [
     'description',
-    'goods|commodity|cargo|product|material|contents|(?:waren)?(?:bezeichnung|beschreibung)|designation',
+    'goods|commodity|commodities|merchandise|cargo|product|material|contents|(?:waren)?(?:bezeichnung|beschreibung)|designation',
   ],
-  ['make', '(?:vehicle|car)?(?:maker?|brand|manufacturer|mfr|marke|marque)(?:name)?'],
+  ['make', `${VEHICLE}?(?:maker?|brand|manufacturer|mfr|mfg|oem|marke|marque)(?:name)?`],
   [
     'model',
-    '(?:vehicle|car|year)?(?:(?:maker?|brand)(?:and)?)?modell?(?:name|type|description)?|make(?:and)?type',
+    `(?:${VEHICLE}|year)?(?:(?:maker?|brand)(?:and)?)?modell?(?:and)?(?:name|type|variant|trim|${DESCRIPTION})?|make(?:and)?type`,
   ],
+  ['model', `${VEHICLE}(?:name|details)|nameof${VEHICLE}|${VEHICLE}?type`],
   // The quay counts packages, not the pieces inside them.
   ['quantity', `${counted(`(?:${PACKAGES}|${PACKAGE})`)}|${PACKAGES}no|no(?:and)?(?:kind|type)of${PACKAGES}`],
   ['quantity', `${STATED}(?:${PACKAGES}|${PACKAGE})`, isFigure],
@@ -106,17 +110,25 @@ const SPELLINGS: Spelling[] = [
     'measure',
     `(?:total|unit)?(?:volume|vol|meas|measurements?|length|width|height|[lwh]|price|value|${WEIGHT})(?:m|cm|mm)?`,
   ],
-  ['description', 'items?|vehicle|article|details'],
+  ['description', 'items?|vehicle|articles?|details'],
 ];
 
 /** These rank last, so that a column with a usual heading is read before them. */
 const LOOSE_SPELLINGS: Spelling[] = [
-  ['vin', '(?!.*list).*(?:vin|chassis|frame|serial|ident).*|(?:unit|vehicle|cargo)(?:id|no)', isVin],
-  ['description', '.{0,20}description.{0,30}'],
+  [
+    'vin',
+    '(?!.*list).*(?:vin|chassis|frame|serial|ident).*|(?:unit|vehicle|cargo|body|chs?|c)(?:id|no)',
+    isVin,
+  ],
+  [
+    'description',
+    '(?!.*(?:colou?r|damage|condition|status|trim|option|engine|location)).{0,20}description.{0,30}',
+  ],
   [
     'quantity',
-    `(?:load(?:ing|ed)?|order(?:ed)?|invoiced?|ship(?:ping|ment)?)${QTY}|${QTY}to(?:load|discharge)`,
+    `(?:load(?:ing|ed)?|order(?:ed)?|invoiced?|ship(?:ping|ment)?)${QTY}|${QTY}(?:to(?:be)?)?(?:load|discharge|order)(?:e?d)?`,
   ],
+  ['quantity', '(?:noof)?lifts', isFigure],
 ];
 
 const USUAL_HEADING = new RegExp(`^(?:${SPELLINGS.map(([, spelling]) => spelling).join('|')})$`);
@@ -125,6 +137,7 @@ const PATTERNS = [...SPELLINGS, ...LOOSE_SPELLINGS].map(([field, spelling, prove
   meaning: { field, rank, provenBy },
 }));
 
+const ONLY_STATED = new RegExp(`^${STATED}$`);
 const LONGEST_HEADING = 80;
 // "Pcs/Bundle" and "kg per unit" are rates, not the line's own figure.
 const RATE = /(?:\/|\bper) ?(?:unit|pc|piece|pkg|package|bundle|bdl|bag|bale|carton|ctn|case|box|pallet)\b/i;
@@ -134,6 +147,8 @@ const UNIT_OF_QUANTITY = /^(?:qty|quantity|weight)[ ._]*(?:unit|uom)$/i;
 export function meaningsOf(heading: string): Meaning[] {
   if (heading === '' || heading.length > LONGEST_HEADING || RATE.test(heading)) return [];
   if (UNIT_OF_QUANTITY.test(heading)) return meaningsOf('unit');
+  // "No." numbers the rows, but "Nos" counts pieces.
+  if (/^nos\.?$/i.test(heading)) return meaningsOf('pieces');
 
   const [unit = null, otherUnit] = new Set(wordsOf(heading).flatMap((word) => readUnit(word) ?? []));
   const withoutBrackets = heading.replace(/[([][^)\]]*[)\]]/g, ' ');
@@ -156,7 +171,7 @@ function keyOf(heading: string): string {
   const key = words
     .filter((word, at) => word !== 'in' && kinds[at] !== 'mass' && kinds[at] !== 'volume')
     .join('');
-  // A bare "KGS" or "Total M3" names its column by the unit alone.
-  if (/^(?:total)?$/.test(key) && kinds.some(Boolean)) return kinds.includes('mass') ? 'weight' : 'volume';
+  // A bare "KGS", "B/L Tonnes" or "Total M3" names its column by the unit alone.
+  if (ONLY_STATED.test(key) && kinds.some(Boolean)) return kinds.includes('mass') ? 'weight' : 'volume';
   return key;
 }

@@ -1,5 +1,6 @@
 import { LineReader } from './cargo-line';
-import { decideNumberStyle } from './figures';
+import { decideNumberStyle, type DecimalMark } from './figures';
+import { markShownByCounts } from './quantity';
 import { quotedRow, type Findings, type ManifestFileLine, type ManifestFileResult } from './result';
 import { readSheet } from './sheet';
 import { readTable, type Entry } from './table';
@@ -8,14 +9,16 @@ import { RunningCount } from './totals';
 export type { ManifestFileLine, ManifestFileResult, RowMessage } from './result';
 
 const NUMBER_FIELDS = ['quantity', 'weight', 'measure'] as const;
+// A spreadsheet saves with semicolons where the comma is its decimal mark.
+const MARK_BY_DELIMITER: Record<string, DecimalMark> = { ',': 'point', ';': 'comma' };
 
 /** Reads a load list as an agent sent it. Any error refuses the whole file; see docs/manifests.md. */
 export async function readManifestFile(bytes: Uint8Array): Promise<ManifestFileResult> {
   const findings: Findings = { warnings: [], errors: [] };
   const { warnings, errors } = findings;
 
-  const rows = await readSheet(bytes, findings);
-  const lines = errors.length > 0 ? [] : readLines(readTable(rows, findings), findings);
+  const { rows, delimiter } = await readSheet(bytes, findings);
+  const lines = errors.length > 0 ? [] : readLines(readTable(rows, findings), delimiter, findings);
   if (lines.length + errors.length === 0) errors.push({ row: 1, message: 'The file has no cargo rows.' });
 
   for (const messages of [warnings, errors]) messages.sort((a, b) => a.row - b.row);
@@ -23,8 +26,10 @@ export async function readManifestFile(bytes: Uint8Array): Promise<ManifestFileR
   return { outcome: 'imported', lines, warnings, errors };
 }
 
-function readLines(entries: Entry[], findings: Findings): ManifestFileLine[] {
-  const style = decideNumberStyle(numberCells(entries));
+function readLines(entries: Entry[], delimiter: string, findings: Findings): ManifestFileLine[] {
+  const cargo = entries.filter(({ kind }) => kind === 'cargo');
+  const likelyMark = markShownByCounts(cargo) ?? MARK_BY_DELIMITER[delimiter] ?? null;
+  const style = decideNumberStyle(numberCells(entries), likelyMark);
   const reader = new LineReader(style, findings);
   const count = new RunningCount(style);
   const lines: ManifestFileLine[] = [];

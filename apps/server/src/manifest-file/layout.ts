@@ -87,8 +87,12 @@ function joinHeadings(top: string[], bottom: string[], topIsHeader: boolean): st
 function layoutOf(headings: string[], below: string[][], height: Layout['height']): Layout | null {
   const cellsUnder = (index: number): string[] =>
     below.map((cells) => cells[index] ?? '').filter((cell) => !isBlank(cell));
+  const meanings = headings.map(meaningsOf);
+  const isDescribed = meanings.some(([best]) => best?.field === 'description' || best?.field === 'model');
   const found = headings.flatMap((heading, index) => {
-    const meaning = meaningsOf(heading).find((each) => !each.provenBy || isBorneOut(each, cellsUnder(index)));
+    const meaning = meanings[index]?.find(
+      (each, _, all) => !each.provenBy || isBorneOut(each, isDescribed ? [] : all, cellsUnder(index)),
+    );
     return meaning ? { ...meaning, index, heading } : [];
   });
 
@@ -107,6 +111,10 @@ function layoutOf(headings: string[], below: string[][], height: Layout['height'
 }
 
 /** A column may be empty at first, as "Pkgs" is beside vehicles. Only a VIN column needs positive proof. */
-function isBorneOut({ field, provenBy }: Meaning, cells: string[]): boolean {
-  return cells.length === 0 ? field !== 'vin' : cells.some((cell) => provenBy?.(cell));
+function isBorneOut({ field, provenBy }: Meaning, rivals: Meaning[], cells: string[]): boolean {
+  if (cells.length === 0) return field !== 'vin';
+  const proofs = cells.filter((cell) => provenBy?.(cell)).length;
+  // One row of "Trucks" among the goods under "Cargo" does not make it the column of cargo types.
+  const needsMost = field === 'cargoType' && rivals.some((rival) => rival.field === 'description');
+  return needsMost ? proofs * 2 > cells.length : proofs > 0;
 }

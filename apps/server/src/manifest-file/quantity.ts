@@ -1,7 +1,8 @@
 import type { CargoType } from '@port-tally/domain';
+import { readCargoType } from './cargo-type';
 import { isBlank } from './cells';
-import { readFigure, settleFigure, type Figure, type NumberStyle } from './figures';
-import { cellOf, type TableRow } from './layout';
+import { readFigure, settleFigure, type DecimalMark, type Figure, type NumberStyle } from './figures';
+import { cellOf, columnsOf, type TableRow } from './layout';
 import { MAX_LINE_PIECES, MAX_LINE_TONNES } from './limits';
 import { quoted, type Read } from './result';
 import { readUnit, type Unit } from './units';
@@ -19,12 +20,40 @@ export function amountsOf(row: TableRow, field: 'quantity' | 'weight'): Amount[]
     const text = row.cells[index] ?? '';
     if (isBlank(text)) return [];
     const figure = readFigure(text);
-    const rowUnit = readUnit(cellOf(row, 'unit'));
+    const rowUnit = unitFor(row, field);
     // The unit column speaks for a lone quantity column, but a packing such as "Bags" never undoes "(MT)".
     const overrides =
       field === 'quantity' && row.layout.columns.quantity?.length === 1 && rowUnit?.kind === 'mass';
     return { text, heading, figure, unit: figure?.unit ?? (overrides ? rowUnit : (headingUnit ?? rowUnit)) };
   });
+}
+
+/** What the unit columns say of a field. In "Pkgs, Weight, Unit", a unit of mass is the weight's alone. */
+function unitFor({ cells, layout }: TableRow, field: 'quantity' | 'weight'): Unit | null {
+  const isFilled = ({ index }: { index: number }): boolean => !isBlank(cells[index] ?? '');
+  const bareWeights = columnsOf(layout, 'weight').filter((column) => !column.unit && isFilled(column));
+  const stated = columnsOf(layout, 'unit')
+    .filter(isFilled)
+    .map(({ index }) => {
+      const unit = readUnit(cells[index] ?? '');
+      return {
+        unit,
+        weighs: unit?.kind === 'mass' && bareWeights.some((weight) => weight.index === index - 1),
+      };
+    });
+  const ofWeight = field === 'weight' ? stated.find(({ weighs }) => weighs) : undefined;
+  return (ofWeight ?? stated.find(({ weighs }) => !weighs))?.unit ?? null;
+}
+
+/** Packages are whole, so a count such as 1,250 shows which mark groups the thousands. */
+export function markShownByCounts(rows: TableRow[]): DecimalMark | null {
+  for (const row of rows) {
+    if (!/[.,]/.test(cellOf(row, 'quantity')) || readCargoType(cellOf(row, 'cargoType')) === 'bulk') continue;
+    const { point, comma } = amountsOf(row, 'quantity').find(isCount)?.figure ?? {};
+    if (Number.isInteger(point) !== Number.isInteger(comma))
+      return Number.isInteger(point) ? 'point' : 'comma';
+  }
+  return null;
 }
 
 export function isCount({ unit }: Amount): boolean {
@@ -66,10 +95,10 @@ function readTonnes(row: TableRow, style: NumberStyle): Read<number> {
   // A bare quantity of bulk is in tonnes, unless the unit column says something else.
   const unitIsOpen = /^$|bulk|loose/i.test(cellOf(row, 'unit'));
   const bare = quantities.find(({ figure, unit }) => figure && !unit && unitIsOpen);
-  if (bare && weighed) return checkedAgainst(inTonnes(bare, style), bare, weighed, style);
+  if (bare && weighed) return checkedAgainst(inTonnes(bare, style, plainKg(amounts)), bare, weighed, style);
 
   const amount = bare ?? weighed;
-  if (amount) return inTonnes(amount, style);
+  if (amount) return inTonnes(amount, style, plainKg(amounts));
   const [other] = amounts;
   const cause = other ? `${named(other)} is not marked as tonnes or kg` : 'the row has no quantity';
   return { error: `Bulk is tallied by weight, but ${cause}.` };
@@ -87,12 +116,22 @@ function checkedAgainst(read: Read<number>, bare: Amount, weighed: Amount, style
   };
 }
 
-function inTonnes(amount: Amount, style: NumberStyle): Read<number> {
-  const read = aboveZero(amount, style);
+/** A weight on the row that reads the same under either decimal mark. */
+function plainKg(amounts: Amount[]): number | undefined {
+  for (const { figure, unit } of amounts) {
+    if (unit?.kind === 'mass' && figure?.point && figure.point === figure.comma)
+      return figure.point * unit.kg;
+  }
+  return undefined;
+}
+
+/** The two readings of a figure are a thousand times apart, so at most one is near `rowKg`. */
+function inTonnes(amount: Amount, style: NumberStyle, rowKg?: number): Read<number> {
+  const unitKg = amount.unit?.kind === 'mass' ? amount.unit.kg : 1000;
+  const read = aboveZero(amount, style, (value) => !rowKg || Math.abs(value * unitKg - rowKg) <= rowKg / 2);
   if ('error' in read) return read;
-  const kg = read.value * (amount.unit?.kind === 'mass' ? amount.unit.kg : 1000);
-  const tonnes = Number((kg / 1000).toPrecision(14));
-  if (tonnes <= MAX_LINE_TONNES) return { value: tonnes };
+  const tonnes = Number(((read.value * unitKg) / 1000).toPrecision(14));
+  if (tonnes <= MAX_LINE_TONNES) return { ...read, value: tonnes };
   return {
     error: `${named(amount)} is over ${MAX_LINE_TONNES} tonnes. If it is in kg, say so in the heading.`,
   };

@@ -22,11 +22,17 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SEP_LINE = /^"?sep=([^\n"])"?[,;\t ]*\n/i;
 const HEADER_SEARCH = { characters: 64 * 1024, rows: MAX_TITLE_ROWS + 10 };
 
-/** The file's cleaned cells, row by row as a spreadsheet shows them. Not to be used if it adds errors. */
-export async function readSheet(bytes: Uint8Array, findings: Findings): Promise<string[][]> {
-  const refuse = (message: string): string[][] => {
+interface Sheet {
+  /** Cleaned cells, row by row as a spreadsheet shows them. */
+  rows: string[][];
+  delimiter: string;
+}
+
+/** Not to be used if it adds errors. */
+export async function readSheet(bytes: Uint8Array, findings: Findings): Promise<Sheet> {
+  const refuse = (message: string): Sheet => {
     findings.errors.push({ row: 1, message });
-    return [];
+    return { rows: [], delimiter: '' };
   };
   if (bytes.length > MAX_MANIFEST_BYTES) {
     return refuse(`The file is larger than ${MAX_MANIFEST_BYTES / 2 ** 20} MB, the limit for a manifest.`);
@@ -40,16 +46,17 @@ export async function readSheet(bytes: Uint8Array, findings: Findings): Promise<
   if (!encoding || !iconv.encodingExists(encoding))
     return refuse('The file is not text. Save the list as CSV.');
 
-  return splitIntoCells(iconv.decode(bytes, encoding).replace(/\r+\n?/g, unifyLineEnd), findings);
+  const file = iconv.decode(bytes, encoding).replace(/\r+\n?/g, unifyLineEnd);
+  const text = file.replace(SEP_LINE, '').trimEnd();
+  const delimiter = SEP_LINE.exec(file)?.[1] ?? delimiterOf(text);
+  return { rows: splitIntoCells(text, delimiter, findings), delimiter };
 }
 
 function unifyLineEnd(ending: string): string {
   return ending.endsWith('\n') ? '\n' : '\n'.repeat(ending.length);
 }
 
-function splitIntoCells(file: string, { errors, warnings }: Findings): string[][] {
-  const text = file.replace(SEP_LINE, '').trimEnd();
-  const delimiter = SEP_LINE.exec(file)?.[1] ?? delimiterOf(text);
+function splitIntoCells(text: string, delimiter: string, { errors, warnings }: Findings): string[][] {
   const parsed = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: MAX_MANIFEST_ROWS + 1 });
 
   // Past a stray quote the rows are no longer those of the file, so only the first is reported.

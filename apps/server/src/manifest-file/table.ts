@@ -3,7 +3,7 @@ import { meaningsOf } from './headings';
 import { cellOf, columnsOf, headerAt, type Layout, type TableRow } from './layout';
 import { MAX_TITLE_ROWS } from './limits';
 import { quotedRow, type Findings, type ManifestFileLine } from './result';
-import { isCaption, kindOf, type RowKind } from './row-kind';
+import { isCaption, isOnlyWords, kindOf, type RowKind } from './row-kind';
 import { isVehicleNumber } from './vehicle-number';
 
 /** What titles and section headings have said about the rows below them. */
@@ -19,6 +19,8 @@ const NO_HEADER = `No header row was found in the first ${MAX_TITLE_ROWS} rows. 
 
 const IDENTIFYING_FIELDS = ['vin', 'description', 'mark', 'containerNo'] as const;
 const SUMMARY = /^(?:\w+ )?(?:summary|recap|recapitulation)(?: (?:by|per|of) [\w /]+)?:?$/i;
+const TITLE_TOTAL =
+  /^(?:(?:grand )?total|no\.? of|number of)\b.{0,20}\b(?:units|vehicles|cars|pkgs|packages)\b/i;
 
 /** Picks the cargo and total rows out of a sheet, each with the header and section that it stands under. */
 export function readTable(rows: string[][], findings: Findings): Entry[] {
@@ -35,15 +37,16 @@ export function readTable(rows: string[][], findings: Findings): Entry[] {
   for (let index = start; index < rows.length;) {
     const cells = rows[index] ?? [];
     const header = headerAt(rows, index);
-    if (header) table.takeHeader(header, cells);
+    if (header) table.takeHeader(index + 1, header, cells);
     else if (cells.some(Boolean)) table.takeRow(index + 1, cells, rows[index + 1] ?? []);
     index += header?.height ?? 1;
   }
-  return table.entries;
+  return table.finish();
 }
 
 class Table {
-  readonly entries: Entry[] = [];
+  private readonly entries: Entry[] = [];
+  private readonly titleTotals: Entry[] = [];
   /** Printed lists repeat their titles on every page. */
   private readonly titles = new Set<string>();
   private section: Section = { port: null, billOfLading: null };
@@ -61,13 +64,19 @@ class Table {
     if (cells.some(isVin) && !cells.some(isCaption)) {
       this.findings.errors.push({ row, message: 'This vehicle stands above the header row.' });
     }
+    const total = totalInTitle(cells);
+    if (total) {
+      // A title does not stand in the table's columns.
+      const layout = { ...this.layout, columns: {} };
+      this.titleTotals.push({ row, cells: [total], layout, kind: 'total', section: this.section });
+    }
   }
 
-  takeHeader(header: Layout, topRow: string[]): void {
+  takeHeader(row: number, header: Layout, topRow: string[]): void {
     // The upper row of two may really be a title or a section heading.
     const isShort = header.height === 2 && topRow.filter(Boolean).length <= 2;
     const isHeading = isShort || (header.height === 2 && topRow.some((cell) => cell.includes(':')));
-    if (isHeading && this.entries.length === 0) this.titles.add(topRow.join(''));
+    if (isHeading && this.entries.length === 0) this.takeTitle(row, topRow);
     this.section = sectionAfter(isHeading ? topRow : [], this.section);
 
     const identifies = (layout: Layout): boolean => columnsOf(layout, ...IDENTIFYING_FIELDS).length > 0;
@@ -88,6 +97,20 @@ class Table {
     else this.entries.push({ row, cells, layout, kind, section });
   }
 
+  /** Words below the closing total are a footer. A total in the titles is checked last, against every line. */
+  finish(): Entry[] {
+    const last = this.entries.findLastIndex((entry) => entry.kind !== 'cargo' || !isOnlyWords(entry));
+    const closing = this.entries[last];
+    // A subtotal, or a new heading, may have faulty cargo below it.
+    const isClosed = closing?.kind === 'total' && !/sub/i.test(closing.cells.join(''));
+    if (isClosed && closing.section === this.entries.at(-1)?.section) {
+      for (const { row, cells } of this.entries.splice(last + 1)) {
+        this.findings.warnings.push({ row, message: `${quotedRow(cells)} was skipped as a footer.` });
+      }
+    }
+    return [...this.entries, ...this.titleTotals];
+  }
+
   private kindOf(row: TableRow, nextCells: string[]): RowKind {
     if (isVehicleNumber(cellOf(row, 'vin'))) return 'cargo';
     const text = row.cells.join('');
@@ -98,6 +121,13 @@ class Table {
     }
     return this.inSummary ? 'stray-text' : kindOf(row, { ...row, cells: nextCells });
   }
+}
+
+function totalInTitle(cells: string[]): string | undefined {
+  return cells
+    .filter(Boolean)
+    .map((cell, index, filled) => (/\d/.test(cell) ? cell : `${cell} ${filled[index + 1] ?? ''}`))
+    .find((text) => TITLE_TOTAL.test(text));
 }
 
 /** Reads labels such as "POD: Mombasa", whose value may also be in the next filled cell. */

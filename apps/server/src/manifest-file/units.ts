@@ -7,7 +7,7 @@ const PACKINGS =
 
 const SPELLINGS: [Unit, string][] = [
   [{ kind: 'mass', kg: 1 }, 'kg kgm kilo kilogram kilogramme'],
-  [{ kind: 'mass', kg: 1000 }, 't mt tne ton tonne mton metricton metrictonne tonnage'],
+  [{ kind: 'mass', kg: 1000 }, 't mt wmt tne ton tonne mton metricton metrictonne tonnage'],
   [{ kind: 'mass', kg: 0.45359237 }, 'lb pound'],
   [{ kind: 'mass', kg: 907.18474 }, 'shortton'],
   [{ kind: 'mass', kg: 1016.0469088 }, 'longton'],
@@ -19,8 +19,14 @@ const UNITS = new Map(
   SPELLINGS.flatMap(([unit, spellings]) => spellings.split(' ').map((word) => [word, unit] as const)),
 );
 
+// Listed, because another word before the packing may change the number, as "dozen" does.
+const PACKING_PREFIX = /^(?:x )?(?:(?:wood(?:en)?|steel|plastic|paper|jumbo|loose) )?/;
+
 export function readUnit(text: string): Unit | null {
   if (text === '') return null;
-  const word = text.toLowerCase().replace(/[ ./()[\]]/g, '');
+  const word = text
+    .toLowerCase()
+    .replace(PACKING_PREFIX, '')
+    .replace(/[ ./()[\]]/g, '');
   return UNITS.get(word) ?? UNITS.get(word.replace(/s$/, '')) ?? null;
 }

@@ -41,6 +41,7 @@ describe('vehicle numbers', () => {
     ['1M8GDM9AXKP04278?', 'only letters and digits'],
     ['73120500000000000', 'digits only'],
     ['042788', '6 characters'],
+    ['TBA', '3 characters'],
   ])('refuses %s, even alone on its row', async (cell, cause) => {
     const { errors } = await read('Make;VIN', `Avo;${cell}`, `;${cell}`);
     expect(errors.map(({ row }) => row)).toEqual([2, 3]);
@@ -69,7 +70,9 @@ describe('quantities', () => {
     ['Bulk;;Urea;1;;812500', 812.5],
     ['Break bulk;;Rebar;48 bdls;;96000', 48],
     ["General cargo;;Rebar;1'200;;", 1200],
-    ['Vehicles;;Buses;4;;', 4],
+    ['Neo-bulk;;Pumps;12 wooden cases;;', 12],
+    ['Bulk - grain;;Wheat;40;WMT;', 40],
+    ['Vehicles (used);;Buses;4;;', 4],
     [`RoRo;${VIN};Bus;;;`, 1],
     [`RoRo;${VIN};Bus;1.000;;`, 1],
   ])('reads %j as %d', async (row, expectedQty) => {
@@ -77,8 +80,6 @@ describe('quantities', () => {
   });
 
   test.each([
-    ['Bulk;;Urea;1.250;MT;', /"1.250" is ambiguous.*1.25 or as 1250/],
-    ['Project;;Crane;2.000;;', /"2.000" is ambiguous/],
     ['Bulk;;Urea;900;CBM;', /not marked as tonnes or kg/],
     ['Bulk;;Urea;2450000;;', /over 500000 tonnes/],
     ['Bulk;;Urea;TBA;;812500', /"TBA" is not a number/],
@@ -99,6 +100,36 @@ describe('quantities', () => {
     expect(lines[0].expectedQty).toBe(1200);
     expect(messages(warnings)).toContain('2: "1,200" was read as 1200');
   });
+
+  test.each([
+    ['commas', ['Type,Goods,Tonnes', 'Bulk,Urea,"12,500"'], 12_500],
+    ['commas', ['Type,Goods,Tonnes', 'Bulk,Urea,12.500'], 12.5],
+    ['semicolons', ['Type;Goods;Tonnes', 'Bulk;Urea;12,500'], 12.5],
+    ['semicolons', ['Goods;Qty', 'Cement;12.000'], 12_000],
+    ['a count of packages', ['Type;Goods;Qty', 'Bulk;Urea;12,500', 'General;Bags;1,200'], 12_500],
+    ["the row's weight", ['Type;Goods;Qty (MT);KGS', 'Bulk;Urea;12.500;12500'], 12.5],
+  ])('takes an unsettled decimal mark from %s, and says so: %j', async (_, rows, expectedQty) => {
+    const { lines, warnings } = await read(...rows);
+    expect(lines[0].expectedQty).toBe(expectedQty);
+    expect(warnings[0]).toEqual({ row: 2, message: expect.stringContaining(`was read as ${expectedQty}:`) });
+  });
+
+  test('refuses a figure when nothing points to either decimal mark', async () => {
+    const { errors } = await read('Type\tGoods\tQty', 'Bulk\tUrea\t1.250', 'Project\tCrane\t2.000');
+    expect(messages(errors)).toMatch(/^2: .*ambiguous.*1.25 or as 1250.\n3: .*"2.000" is ambiguous/);
+  });
+
+  test.each(['Unit', 'Weight Unit'])(
+    '%s after the weight does not turn packages into kg',
+    async (heading) => {
+      const { lines } = await read(
+        `Type;Goods;Qty;Weight;${heading}`,
+        'General;Pipe;12;4000;KG',
+        'Bulk;Urea;;9500;KG',
+      );
+      expect(lines.map((line) => line.expectedQty)).toEqual([12, 9.5]);
+    },
+  );
 
   test('item numbers and model names say nothing of the decimal mark', async () => {
     const { lines } = await read('Item;Type;Model;Qty (MT);M3', '1.1;Bulk;2.5;1.250;900,5');

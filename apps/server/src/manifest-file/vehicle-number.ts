@@ -5,6 +5,7 @@ export type VehicleNumber = Pick<ManifestFileLine, 'vin' | 'chassisNo'>;
 
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+E\+?|E\+)\d+$/;
 const SPREADSHEET_ERROR = /^#(?:[A-Z/0]+[!?]?|#+)$/;
+const PLACEHOLDER = /^(?:t\.?b\.?[acdn]\.?|unknown|pending)$/i;
 
 function compact(cell: string): string {
   return cell
@@ -25,7 +26,9 @@ export function isVehicleNumber(cell: string): boolean {
 export function resemblesVehicleNumber(cell: string): boolean {
   if (cell.length > 30) return false;
   if (cell.includes(' ')) return /^\w{10,16}\d{5}$/.test(compact(cell)) || isVehicleNumber(cell);
-  return /^\d{6,}$|^(?=.*[A-Z])(?:\D*\d){3}/i.test(cell) || SPREADSHEET_ERROR.test(cell);
+  return (
+    /^\d{6,}$|^(?=.*[A-Z])(?:\D*\d){3}/i.test(cell) || SPREADSHEET_ERROR.test(cell) || PLACEHOLDER.test(cell)
+  );
 }
 
 export function readVehicleNumber(cell: string): Read<VehicleNumber> {
