@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import type { FailureCode } from '@port-tally/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Failure } from '../failure';
@@ -28,6 +30,28 @@ function toFailure(error: Error & { statusCode?: number }, request: FastifyReque
 function lingerOver({ raw }: FastifyRequest, reply: FastifyReply): void {
   if (reply.raw.shouldKeepAlive) reply.removeHeader('connection');
   setTimeout(() => raw.complete || raw.destroy(), LINGER_MS).unref();
+}
+
+/** Answers a request that failed before it was a whole HTTP message, so that no route or reply exists for it. */
+export function refuseUnreadable(error: Error, socket: Socket): void {
+  const cause = errorCode(error) ?? '';
+  // Only the HTTP parser's verdicts are answered. A handheld whose request stalled must see a lost link, and retry.
+  if (socket.writable && cause.startsWith('HPE_')) {
+    const { status, code, message } =
+      cause === 'HPE_HEADER_OVERFLOW'
+        ? new Failure('too_large', 'The address and headers are over the size limit.')
+        : new Failure('invalid_request', 'The request is not valid HTTP.');
+    const body = JSON.stringify({ code, message });
+    const headers = {
+      ...API_HEADERS,
+      connection: 'close',
+      'content-type': 'application/json',
+      'content-length': body.length,
+    };
+    const head = Object.entries(headers).map(([name, value]) => `${name}: ${value}`);
+    socket.write([`HTTP/1.1 ${status} ${STATUS_CODES[status]}`, ...head, '', body].join('\r\n'));
+  }
+  socket.destroy();
 }
 
 /** The one error handler: every failure leaves as `{code, message}`. */

@@ -110,6 +110,15 @@ describe('replies', () => {
     },
   );
 
+  it.each([
+    [{ authorization: 'x'.repeat(20_000) }, 413, 'too_large'],
+    [{ 'content-length': 'many' }, 400, 'invalid_request'],
+  ])('to unreadable HTTP have the shape of every other failure (%#)', async (headers, status, code) => {
+    const reply = await client.get('/health', undefined, headers);
+    expect([reply.status, reply.body]).toEqual([status, { code, message: expect.any(String) }]);
+    expect((await client.get('/health')).status).toBe(200);
+  });
+
   it('keep a fault to the log, and tell a busy database from a bug', async () => {
     const bug = await client.post('/fault', { detail: 'a row value' });
     expect([bug.status, bug.body.code]).toEqual([500, 'server_fault']);

@@ -9,7 +9,7 @@ import { keepHouse } from '../services/housekeeping';
 import { certificateSource, keepRenewed, tlsOptions } from '../tls/certificates';
 import { api, type ApiOptions } from './api';
 import { apiDocs } from './api-docs';
-import { sendFailure } from './failures';
+import { refuseUnreadable, sendFailure } from './failures';
 import { webApp } from './web-app';
 
 // Long enough for the largest photo on a thin link.
@@ -83,6 +83,7 @@ export async function listen(context: ServerContext, options: ListenOptions): Pr
     // A device's id may be a name of full length, each character percent-encoded.
     routerOptions: { maxParamLength: LIMITS.nameLength * 9 },
     frameworkErrors: sendFailure,
+    clientErrorHandler: refuseUnreadable,
   });
   app.setErrorHandler(sendFailure);
   app.removeAllContentTypeParsers();
