@@ -6,7 +6,7 @@ import { progressText } from '@/entities/voyage';
 import { formatCount } from '@/shared/lib/format';
 import { Card, Column, ProgressBar, Row, StatusBadge, Text } from '@/shared/ui';
 import { isCountedLine } from './cargo-words';
-import { ScanCode } from './ScanParts';
+import { ScanCode } from './ScanCode';
 
 export function LineProgress(progress: Progress): ReactNode {
   const { t } = useTranslation('tally');

@@ -3,8 +3,10 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTime, joinFacts } from '@/shared/lib/format';
 import { Card, Row, StatusBadge, Text } from '@/shared/ui';
+import { SyncBadge } from './SyncBadge';
 import { scanCaption } from './cargo-words';
-import { ScanCode, STANDING_LOOKS, standingOf, SyncBadge } from './ScanParts';
+import { ScanCode } from './ScanCode';
+import { STANDING_LOOKS, standingOf } from './standing';
 
 interface ScanCardProps {
   scan: ScanView;

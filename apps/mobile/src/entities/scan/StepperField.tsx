@@ -1,9 +1,8 @@
-import { quantitySchema } from '@port-tally/domain';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field, IconButton, Row } from '@/shared/ui';
 
-interface StepperFieldProps extends Omit<ComponentProps<typeof Field>, 'value' | 'onChange'> {
+export interface StepperFieldProps extends Omit<ComponentProps<typeof Field>, 'value' | 'onChange'> {
   value: string;
   onChange: (text: string) => void;
 }
@@ -32,16 +31,4 @@ export function StepperField({ value, onChange, ...field }: StepperFieldProps): 
       }
     />
   );
-}
-
-export function parseQuantity(text: string): number | undefined {
-  return /^\d+$/.test(text.trim()) ? quantitySchema.safeParse(Number(text)).data : undefined;
-}
-
-export function QuantityField(
-  props: Pick<StepperFieldProps, 'value' | 'onChange'> & { label?: string },
-): ReactNode {
-  const { t } = useTranslation('scanning');
-  const error = parseQuantity(props.value) ? undefined : t('quantity.invalid');
-  return <StepperField label={t('quantity.label')} inputMode="numeric" error={error} {...props} />;
 }
