@@ -13,24 +13,20 @@ interface FactRowsProps {
   figure?: Fact;
   /** A row that is `false` or null is left out. */
   rows: readonly (Fact | false | null)[];
-  /** The last row, larger, under a rule. */
-  total?: Fact;
 }
 
-function FactRow({ label, value, ink, large }: Fact & { large?: boolean }): ReactNode {
+function FactRow({ label, value, ink }: Fact): ReactNode {
   return (
     <Row justify="space-between" gap={8} wrap>
-      <Text step={large ? 'strong' : 'body'} ink="second">
-        {label}
-      </Text>
-      <TextOrNode step={large ? 'title' : 'strong'} ink={ink}>
+      <Text ink="second">{label}</Text>
+      <TextOrNode step="strong" ink={ink}>
         {value}
       </TextOrNode>
     </Row>
   );
 }
 
-export function FactRows({ figure, rows, total }: FactRowsProps): ReactNode {
+export function FactRows({ figure, rows }: FactRowsProps): ReactNode {
   return (
     <Column gap={8}>
       {figure && (
@@ -45,8 +41,6 @@ export function FactRows({ figure, rows, total }: FactRowsProps): ReactNode {
       )}
       {figure && rows.length > 0 && <Rule />}
       {rows.map((fact, place) => fact && <FactRow key={place} {...fact} />)}
-      {total && <Rule />}
-      {total && <FactRow {...total} large />}
     </Column>
   );
 }

@@ -17,7 +17,6 @@ async function weighbridge(protocol: IndicatorProtocol = 'rice-lake-stream') {
     written: [] as string[],
   };
   const link: IndicatorLink = {
-    available: true,
     discover: async () => undefined,
     async connect(_id, listener) {
       if (adapter.fault) throw adapter.fault;

@@ -91,7 +91,6 @@ async function connect(adapterId: string, listener: IndicatorListener): Promise<
 
 /** An indicator behind an RS-232-to-BLE adapter. */
 export const bluetoothLink: IndicatorLink = {
-  available: true,
   discover: (onFound, signal) => discover(onFound, signal).catch(asLinkFault),
   connect: (adapterId, listener) => connect(adapterId, listener).catch(asLinkFault),
 };

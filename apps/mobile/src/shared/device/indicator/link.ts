@@ -18,7 +18,6 @@ export interface IndicatorConnection {
 
 /** Its promises reject with a `LinkFault`. */
 export interface IndicatorLink {
-  available: boolean;
   /** Reports each adapter in range once, until `signal` aborts. */
   discover(onFound: (adapter: IndicatorAdapter) => void, signal: AbortSignal): Promise<void>;
   connect(adapterId: string, listener: IndicatorListener): Promise<IndicatorConnection>;
