@@ -90,6 +90,7 @@ it('sets up and looks after a real organisation by command, while the server run
   expect((await server.signIn('harbour', 'chief', PASSWORD)).code).toBe('bad_credentials');
   expect((await server.signIn('harbour', 'chief', 'second admin password')).user.username).toBe('chief');
   expect(await run('verify-audit')).toEqual({ status: 0, said: expect.stringContaining('harbour: whole') });
+  expect(await run('serve --demo --port 0')).toEqual(refusal('holds a real organisation'));
   expect(await server.stop()).toBe(0);
 });
 

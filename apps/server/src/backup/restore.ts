@@ -3,7 +3,7 @@ import { dirname, resolve } from 'node:path';
 import { SCHEMA_VERSION } from '../db/migrate';
 import { rewriteTables } from '../db/scrub';
 import { allowLongPauses, insertPage } from '../db/whole-tables';
-import { newEpoch, REAL_WORLD } from '../installation/open';
+import { newEpoch, SYSTEM_DEPENDENCIES } from '../installation/open';
 import type { StorageSettings } from '../installation/settings';
 import { SetupError } from '../installation/setup-error';
 import { Keyring } from '../keys/keyring';
@@ -144,7 +144,7 @@ export async function restore(
     return await buildInstallation(settings, installationKey, async (stage) => {
       await allowLongPauses(stage);
       await load(stage, entries, progress);
-      await beginEpoch(stage, newEpoch(REAL_WORLD.random), stage.sharedWrappedKey);
+      await beginEpoch(stage, newEpoch(SYSTEM_DEPENDENCIES.random), stage.sharedWrappedKey);
       const ledgers = ledgerFile && !rehearsal ? [ledgerFile] : [];
       await saveBackupPlan({ ...stage, keyring }, { recipient: recoveryKey.recipient, ledgers });
 
@@ -152,7 +152,9 @@ export async function restore(
       for (const { id: orgId, code } of await listOrganisations(stage)) {
         const scope = await keyring.scope(stage, orgId);
         organisations.push(
-          await withAuditTrail(REAL_WORLD, scope, { orgId }, (tx) => settle(tx, code, ledger, madeAt)),
+          await withAuditTrail(SYSTEM_DEPENDENCIES, scope, { orgId }, (tx) =>
+            settle(tx, code, ledger, madeAt),
+          ),
         );
       }
       await rewriteTables(stage, PERSONAL_TABLES);

@@ -64,6 +64,10 @@ describe('the master key', () => {
   });
 });
 
+it('refuses a file given as the data folder', () => {
+  expect(() => readSettings({ data: settings.keyFile }, scratch.env)).toThrow('is a file');
+});
+
 describe('rotating the master key', () => {
   it('leaves a running server working, and the old key opening nothing', async () => {
     const oldKey = await readFile(settings.keyFile);

@@ -10,9 +10,9 @@ import { DEFAULT_REGION, type StorageSettings } from './settings';
 import { SetupError } from './setup-error';
 import { openStorage } from './storage';
 
-export type Surroundings = Pick<ServerContext, 'clock' | 'random' | 'hashCost'>;
+export type Dependencies = Pick<ServerContext, 'clock' | 'random' | 'hashCost'>;
 
-export const REAL_WORLD: Surroundings = {
+export const SYSTEM_DEPENDENCIES: Dependencies = {
   clock: { now: () => Date.now() },
   random: { uuid: () => randomUUID(), bytes: (count) => randomBytes(count) },
   // 19 MiB and two passes, as OWASP's password storage guide gives for Argon2id.
@@ -30,14 +30,14 @@ function freshInstallation(random: ServerRandomness, region: string): Installati
 /** Opens the data that `settings` name, at this version's schema. Close it with `context.db.destroy()`. */
 export async function openInstallation(
   settings: StorageSettings,
-  { mayCreate = true, ...overrides }: Partial<Surroundings> & { mayCreate?: boolean } = {},
+  { mayCreate = true, ...overrides }: Partial<Dependencies> & { mayCreate?: boolean } = {},
 ): Promise<ServerContext> {
-  const surroundings = { ...REAL_WORLD, ...overrides };
+  const dependencies = { ...SYSTEM_DEPENDENCIES, ...overrides };
   const storage = await openStorage(settings, { mayCreate });
   const { connection, sharedWrappedKey } = storage;
   try {
     await migrate(connection);
-    const fresh = freshInstallation(surroundings.random, settings.region);
+    const fresh = freshInstallation(dependencies.random, settings.region);
     const installation = await ensureInstallation(connection, fresh, sharedWrappedKey);
     if (installation.region !== settings.region) {
       throw new SetupError(
@@ -49,7 +49,7 @@ export async function openInstallation(
     const { installationKey } = stored ? await unwrapInstallationKey(settings.keyFile, stored) : storage;
     return {
       ...connection,
-      ...surroundings,
+      ...dependencies,
       installation,
       keyring: new Keyring(installationKey),
       photos: photosInFolder(settings.photoDir),
@@ -66,8 +66,8 @@ let emptyDatabase: Buffer | undefined;
 export async function openMemoryInstallation({
   region = DEFAULT_REGION,
   ...overrides
-}: Partial<Surroundings> & { region?: string } = {}): Promise<ServerContext> {
-  const surroundings = { ...REAL_WORLD, ...overrides };
+}: Partial<Dependencies> & { region?: string } = {}): Promise<ServerContext> {
+  const dependencies = { ...SYSTEM_DEPENDENCIES, ...overrides };
   const { openMemorySqlite } = await import('../db/sqlite');
   const { snapshot, ...connection } = openMemorySqlite(emptyDatabase);
   if (!emptyDatabase) {
@@ -76,9 +76,9 @@ export async function openMemoryInstallation({
   }
   return {
     ...connection,
-    ...surroundings,
-    installation: await ensureInstallation(connection, freshInstallation(surroundings.random, region), null),
-    keyring: new Keyring(surroundings.random.bytes(KEY_BYTES)),
+    ...dependencies,
+    installation: await ensureInstallation(connection, freshInstallation(dependencies.random, region), null),
+    keyring: new Keyring(dependencies.random.bytes(KEY_BYTES)),
     photos: photosInMemory(),
   };
 }

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { isAbsolute, join, relative, resolve, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
@@ -83,6 +84,8 @@ export function readSettings(
   const keyFile = resolve(
     given.PORT_TALLY_KEY_FILE ?? join(home.config, options.demo && !options.data ? 'demo.key' : 'master.key'),
   );
+  if (statSync(dataDir, { throwIfNoEntry: false })?.isFile())
+    throw new SetupError(`${dataDir} is a file. Give the data folder, not a file in it.`);
   if (isInside(dataDir, keyFile)) {
     throw new SetupError(
       `The master key ${keyFile} is inside the data folder, so a copy of the folder could be read. ` +

@@ -87,14 +87,12 @@ export async function audited<Result>(
   work: (tx: AuditedScope) => Promise<Result>,
 ): Promise<Result> {
   const scope = await scopeOf(context, actor);
-  const { result, events } = await context.db
-    .transaction()
-    .execute((db) =>
-      withAuditTrail(context, { ...scope, db }, actor, async (tx) => ({
-        result: await work(tx),
-        events: tx.events,
-      })),
-    );
+  const { result, events } = await context.db.transaction().execute((db) =>
+    withAuditTrail(context, { ...scope, db }, actor, async (tx) => ({
+      result: await work(tx),
+      events: tx.events,
+    })),
+  );
   // A ledger that is out of reach never stops a revocation. Housekeeping reports it, and catches it up.
   const lasting = events.filter(belongsInLedger);
   if (lasting.length > 0) await addToLedgers(context, lasting);

@@ -5,14 +5,14 @@ import type { ServerContext } from '../context';
 import type { ApiOptions } from '../http/api';
 import type { Route } from '../http/route';
 import { listen } from '../http/server';
-import { openInstallation, openMemoryInstallation, type Surroundings } from '../installation/open';
+import { openInstallation, openMemoryInstallation, type Dependencies } from '../installation/open';
 import { readSettings, type Settings } from '../installation/settings';
 import { ROUTE_TABLE } from '../routes/route-table';
 import { testClient, type TestClient } from './client';
 import { CHEAP_HASHES, TEST_PASSWORD } from './organisation';
 import { makeScratch, type Scratch } from './scratch';
 
-interface TestServerOptions extends Partial<Surroundings>, Pick<ApiOptions, 'beforeCall'> {
+interface TestServerOptions extends Partial<Dependencies>, Pick<ApiOptions, 'beforeCall'> {
   /** Settings, named as in the environment. */
   env?: Record<string, string>;
   /** Data that outlives this server, for a restart or a second node. The caller removes it. */
@@ -46,10 +46,10 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const { env, scratch: kept, port = 0, inMemory, extraRoutes = [], beforeCall, ...given } = options;
   const scratch = kept ?? (await makeScratch());
   const settings = readSettings({}, { ...scratch.env, ...env });
-  const surroundings = { hashCost: CHEAP_HASHES, ...given };
+  const dependencies = { hashCost: CHEAP_HASHES, ...given };
   const context = await (inMemory
-    ? openMemoryInstallation(surroundings)
-    : openInstallation(settings, surroundings));
+    ? openMemoryInstallation(dependencies)
+    : openInstallation(settings, dependencies));
   const logs: string[] = [];
   const log = { write: (line: string) => void logs.push(line) };
   const routes = [...ROUTE_TABLE, ...extraRoutes];
