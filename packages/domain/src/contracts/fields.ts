@@ -2,10 +2,13 @@ import { z } from 'zod';
 import { LIMITS } from './limits';
 
 /** Lower-cased, so that one id spelled two ways is never two records. */
-export const idSchema = z.guid().toLowerCase();
+export const idSchema = z.guid('Expected a UUID, with its hyphens').toLowerCase();
 
 /** ISO 8601. Replies are always UTC with milliseconds, so they sort as text. */
-export const instantSchema = z.iso.datetime({ offset: true });
+export const instantSchema = z.iso.datetime({
+  offset: true,
+  error: 'Expected a time with seconds and a zone, such as 2027-01-07T08:30:00Z',
+});
 
 export const labelSchema = z.string().trim().max(LIMITS.nameLength);
 export const nameSchema = labelSchema.min(1);
