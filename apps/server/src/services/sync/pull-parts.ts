@@ -9,7 +9,7 @@ import { nameShifts, SHIFTS } from '../../repositories/cargo/shifts';
 import { TICKETS, WEIGHINGS } from '../../repositories/cargo/weights';
 import { manifestOf } from '../../repositories/manifest-cache';
 
-export interface PullView {
+interface PullView {
   scope: Scope;
   voyage: StoredVoyage;
   deviceId: string;
