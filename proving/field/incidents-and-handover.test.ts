@@ -39,6 +39,25 @@ test('a held car alarms on every handheld that has synced, until a PIN releases 
   expect(supervisor.notices).toEqual([]);
 });
 
+test('an incident on another voyage at the site names its cargo and its vessel', async () => {
+  const terminal = await Terminal.open();
+  const plan = { siteId: terminal.org.siteA, voyageNo: '2', vesselName: 'Other' };
+  const other = await terminal.manage('post', '/voyages', plan);
+  await terminal.manage('post', `/voyages/${other.id}/open`);
+  const clerk = await terminal.onShift();
+  await clerk.report({ category: 'damage', scanId: (await clerk.scanCar(1)).id });
+  await terminal.wait(2 * SECOND);
+  const supervisor = await (await terminal.handheld()).startShift('supervisor', other.id);
+  const [line] = clerk.app.scanning.searchLines(vinNumbered(3));
+  await clerk.report({ category: 'hold', manifestLineId: line.id });
+  await terminal.wait(90 * SECOND);
+
+  const named = [3, 1].map((serial) => ({ label: vinNumbered(serial), vesselName: 'Test Carrier' }));
+  expect(supervisor.app.incidents.open.get()).toMatchObject(named);
+  expect(supervisor.notices).toMatchObject([{ kind: 'hold-placed', label: vinNumbered(3) }]);
+  expect((await supervisor.app.shifts.close('')).openIncidents).toMatchObject(named);
+});
+
 test('damaged pieces count and refused pieces do not, and only a supervisor closes an incident', async () => {
   const terminal = await Terminal.open([{ cargoType: 'breakbulk', mark: 'BAGS', expectedQty: 100 }]);
   const [clerk, supervisor] = [await terminal.onShift(), await terminal.onShift('supervisor')];

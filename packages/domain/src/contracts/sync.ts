@@ -89,7 +89,8 @@ export const changesSchema = z
     corrections: z.array(correctionSchema),
     weighings: z.array(weighingSchema),
     tickets: z.array(weighTicketSchema),
-    incidents: z.array(incidentSchema),
+    /** Another voyage's incident comes with its cargo's `label`, since its scan and line are not sent. */
+    incidents: z.array(incidentSchema.extend({ label: z.string().optional() })),
   })
   .partial();
 export type Changes = z.infer<typeof changesSchema>;

@@ -105,7 +105,12 @@ export interface Weighbridge {
 export type IncidentFields = Pick<Incident, 'category' | 'scanId' | 'manifestLineId' | 'quantity' | 'note'>;
 export type IncidentDraft = IncidentFields & Pick<Incident, 'id' | 'photoIds'>;
 /** `label` is the linked cargo's VIN, mark or description. The author is known while their shift is. */
-export type IncidentView = Incident & { label: string; authorName: string | null; syncState: SyncState };
+export type IncidentView = Incident & {
+  label: string;
+  authorName: string | null;
+  vesselName: string | null;
+  syncState: SyncState;
+};
 
 export interface Incidents {
   /** The site's open incidents, on any voyage, newest first. */

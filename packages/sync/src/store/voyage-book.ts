@@ -1,7 +1,9 @@
 import {
   byCaptureTime,
+  cargoLabel,
   type Correction,
   type Incident,
+  isOpenHold,
   type Scan,
   type WeighTicket,
 } from '@port-tally/domain';
@@ -43,7 +45,7 @@ export class VoyageBook {
   holdOn(cargoKey: string): Incident | undefined {
     this.holdsByCargo ??= new Map(
       [...this.shelf.incidents.values()]
-        .filter(({ id, category, status }) => category === 'hold' && status === 'open' && this.isCounted(id))
+        .filter((incident) => isOpenHold(incident) && this.isCounted(incident.id))
         .map((hold) => [this.cargoKeyOf(hold) ?? hold.id, hold]),
     );
     return this.holdsByCargo.get(cargoKey);
@@ -59,13 +61,10 @@ export class VoyageBook {
   }
 
   /** What a clerk would call the cargo that an incident or ticket is linked to. */
-  labelOf({ scanId, manifestLineId }: Link): string {
+  labelOf({ scanId, manifestLineId, label }: Link & { label?: string | undefined }): string {
     const scan = this.shelf.scans.get(scanId ?? '');
     const line = this.shelf.lines.get(scan?.manifestLineId ?? manifestLineId ?? '');
-    return (
-      scan?.value ||
-      (line?.vin ?? line?.chassisNo ?? line?.containerNo ?? line?.mark ?? line?.description ?? '')
-    );
+    return label ?? cargoLabel(scan, line);
   }
 
   private cargoKeyOf({ scanId, manifestLineId }: Link): string | null {

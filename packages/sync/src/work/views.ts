@@ -85,8 +85,10 @@ export function withSyncState<Each extends { id: string }>(
 }
 
 export function viewIncident(post: Post, incident: Incident): IncidentView {
-  const authorName = post.store.directory.shifts.get(incident.shiftId ?? '')?.userName ?? null;
-  return { ...withSyncState(post, incident), authorName, label: post.book.labelOf(incident) };
+  const { shifts, voyages } = post.store.directory;
+  const authorName = shifts.get(incident.shiftId ?? '')?.userName ?? null;
+  const vesselName = voyages.get(incident.voyageId ?? '')?.vesselName ?? null;
+  return { ...withSyncState(post, incident), authorName, vesselName, label: post.book.labelOf(incident) };
 }
 
 /** Newest first. */

@@ -1,11 +1,13 @@
 import {
   carKey,
   countTally,
+  isOpenHold,
   tallyDifference,
   type Incident,
   type Scan,
   type Tally,
 } from '@port-tally/domain';
+import { groupBy } from '../../collections';
 import { findOpenHolds } from '../../repositories/cargo/incidents';
 import { codeHash } from '../../repositories/code-hashes';
 import { addToStoredTally } from '../../repositories/stored-tally';
@@ -14,14 +16,7 @@ import type { TallyBook } from './tally-book';
 const HOLD_FLAGS = ['recorded-despite-hold', 'loaded-before-hold-arrived'];
 
 function byVoyage<Item extends { voyageId: string | null }>(items: readonly Item[]): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    if (item.voyageId === null) continue;
-    const group = groups.get(item.voyageId);
-    if (group) group.push(item);
-    else groups.set(item.voyageId, [item]);
-  }
-  return groups;
+  return groupBy(items, ({ voyageId }) => voyageId);
 }
 
 /** Reads every other record that bears on the count of a car or lift that the batch touched. */
@@ -76,10 +71,6 @@ function tallyByVoyage(book: TallyBook, moment: 'before' | 'now'): (voyageId: st
 async function storeTallyChanges(book: TallyBook, voyageIds: ReadonlySet<string>): Promise<void> {
   const [before, now] = [tallyByVoyage(book, 'before'), tallyByVoyage(book, 'now')];
   for (const id of voyageIds) await addToStoredTally(book.tx, id, tallyDifference(now(id), before(id)));
-}
-
-function isOpenHold({ category, status }: Incident): boolean {
-  return category === 'hold' && status === 'open';
 }
 
 /** A hold covers its line, or the car or label that its scan read. */

@@ -1,13 +1,15 @@
-import type { Changes, StoredVoyage } from '@port-tally/domain';
+import { cargoLabel, type Changes, type StoredVoyage } from '@port-tally/domain';
+import { idsIn, linked } from '../../collections';
 import type { Scope } from '../../db/connection';
 import { readChanges, type ChangeWindow } from '../../repositories/cargo/changes';
 import { DRIVERS } from '../../repositories/cargo/drivers';
 import { INCIDENTS } from '../../repositories/cargo/incidents';
-import type { Changed } from '../../repositories/cargo/record-table';
+import { recordsById, type Changed } from '../../repositories/cargo/record-table';
 import { CORRECTIONS, SCANS } from '../../repositories/cargo/scans';
 import { nameShifts, SHIFTS } from '../../repositories/cargo/shifts';
 import { TICKETS, WEIGHINGS } from '../../repositories/cargo/weights';
 import { manifestOf } from '../../repositories/manifest-cache';
+import { findLines } from '../../repositories/manifest-lines';
 
 interface PullView {
   scope: Scope;
@@ -51,6 +53,25 @@ async function readShifts(
   return changes.map(({ item, seq }) => ({ item: withName(item), seq }));
 }
 
+async function readOtherIncidents({ scope, window }: PullView): Promise<Changed<ItemOf<'incidents'>>[]> {
+  const changes = await readChanges(scope, INCIDENTS, 'other-voyages', window);
+  const incidents = changes.map(({ item }) => item);
+  const scans = await recordsById(
+    scope,
+    SCANS,
+    idsIn(incidents, (each) => each.scanId),
+  );
+  const lines = await findLines(
+    scope,
+    idsIn([...incidents, ...scans.values()], (each) => each.manifestLineId),
+  );
+  return changes.map(({ item, seq }) => {
+    const scan = linked(scans, item.scanId);
+    const label = cargoLabel(scan, linked(lines, scan?.manifestLineId ?? item.manifestLineId));
+    return { item: { ...item, label }, seq };
+  });
+}
+
 /** In the order they are sent, so that a record comes no earlier than the ones it names. */
 export const PULL_PARTS: readonly Part[] = [
   ['lines', readLines],
@@ -68,5 +89,5 @@ export const PULL_PARTS: readonly Part[] = [
   ['tickets', ({ scope, window }) => readChanges(scope, TICKETS, 'voyage', window)],
   ['tickets', ({ scope, window }) => readChanges(scope, TICKETS, 'other-voyages', window)],
   ['incidents', ({ scope, window }) => readChanges(scope, INCIDENTS, 'voyage', window)],
-  ['incidents', ({ scope, window }) => readChanges(scope, INCIDENTS, 'other-voyages', window)],
+  ['incidents', readOtherIncidents],
 ];

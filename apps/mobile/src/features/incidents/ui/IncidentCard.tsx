@@ -64,7 +64,7 @@ export function IncidentCard({ incident }: { incident: IncidentView }): ReactNod
           formatWhen(capturedAt, site.timezone),
           incident.authorName,
           quantity > 1 && t('times', { quantity: formatCount(quantity) }),
-          voyageId !== voyage.id && t('otherVoyage'),
+          voyageId !== voyage.id && (incident.vesselName ?? t('otherVoyage')),
         )}
       </Text>
       {note !== '' && <Text>{note}</Text>}

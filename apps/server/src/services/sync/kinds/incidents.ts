@@ -1,3 +1,4 @@
+import { isOpenHold } from '@port-tally/domain';
 import { spendWitness } from '../../witnessing';
 import {
   audit,
@@ -59,7 +60,7 @@ export function planIncidentClose(entry: Entry<'incident-close'>): Planned {
   const incident = named(entry, incidents, id);
   if (entry.author.role === 'operator') throw new Refusal('needs_supervisor');
   // Closing a hold would free the cargo with no PIN.
-  if (incident.category === 'hold' && incident.status === 'open') {
+  if (isOpenHold(incident)) {
     const heldRelease = [...entry.book.heldByWrite.values()].find(
       ({ write }) => write.kind === 'incident-release' && write.record.id === id,
     );
