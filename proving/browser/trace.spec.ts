@@ -40,7 +40,7 @@ test('acceptance check 12: a trace is in order of capture, though the work synce
   await openDesk(clerk);
   await page.getByRole('link', { name: 'Trace' }).click();
 
-  const by = (name) => `${name} · North Quay · Device Test handheld`;
+  const by = (name) => `${name} · North Quay · Device H\\d+ Test handheld`;
   const story = [
     `Scanned${vinNumbered(7)}.*Deck 5, lane 3.*${by('Operator A')}`,
     `WeighedAB 123.*Net 18,000 kg.*Ticket A-17.*${by('Operator A')}`,

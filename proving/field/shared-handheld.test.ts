@@ -21,6 +21,18 @@ async function handedOverOffline(terminal) {
   return { device, photoId };
 }
 
+test('a handheld has one name on its own screen, in Admin and in the trace', async () => {
+  const terminal = await Terminal.open();
+  const clerk = await terminal.onShift();
+  await clerk.scanCar(1);
+  await terminal.wait(2 * SECOND);
+  const { deviceId, deviceName } = clerk.app.session.settings.get();
+  const { items } = await terminal.manage('get', '/devices');
+  expect(items.find(({ id }) => id === deviceId).ticketPrefix).toBe(deviceName);
+  const { events } = await terminal.manage('get', `/trace?query=${vinNumbered(1)}`);
+  expect(events).toMatchObject([{ context: { deviceName } }]);
+});
+
 async function acceptAllHeld(terminal) {
   const { items } = await terminal.manage('get', '/held-work');
   const writeIds = items.flatMap(({ writes }) => writes.map(({ writeId }) => writeId));

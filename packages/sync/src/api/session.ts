@@ -22,6 +22,8 @@ export type SessionState =
 
 interface DeviceSettings {
   deviceId: string;
+  /** What Admin and Movement Trace call this device, while a clerk is signed in. */
+  deviceName: string | null;
   serverAddress: string | null;
   /** The last one that signed in, to fill the form with. */
   organisationCode: string;

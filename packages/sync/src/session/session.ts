@@ -119,7 +119,8 @@ export function createSession(core: Core, scheduler: Scheduler): Session & { res
     state: runtime.pulse.live(state),
     settings: runtime.pulse.live(() => {
       const { deviceId, organisationCode } = keyring.contents;
-      return { deviceId, organisationCode, serverAddress: keyring.address };
+      const deviceName = keyring.signedIn?.quay?.ticketPrefix ?? null;
+      return { deviceId, deviceName, organisationCode, serverAddress: keyring.address };
     }),
     restore: () => change(async () => (obstacle ? restore() : undefined)),
     signIn: (credentials) => change(() => signIn(credentials)),

@@ -1,9 +1,9 @@
 import {
+  cargoLabel,
   type Correction,
   type DescribedEvent,
   type EventContext,
   type Incident,
-  lineCode,
   type Scan,
   type Weighing,
   type WeighTicket,
@@ -19,7 +19,6 @@ interface EventWords {
   marks: string[];
 }
 
-const DEVICE_ID_ENDING = 6;
 const t = i18n.getFixedT(null, 'trace', 'fact');
 
 const quoted = (words: string): string => words && t('words', { words });
@@ -28,8 +27,7 @@ const witness = (name: string | null): string | null => name && t('witness', { n
 const present = (...marks: (string | false)[]): string[] => marks.filter((mark) => mark !== false);
 
 function cargoOf({ scan, line }: EventContext): string {
-  if (scan?.codeType === 'licence') return t('licence');
-  return scan?.value || (line ? (lineCode(line) ?? line.description) : '');
+  return scan?.codeType === 'licence' ? t('licence') : cargoLabel(scan, line);
 }
 
 function scanWords(scan: Scan, context: EventContext): EventWords {
@@ -104,10 +102,6 @@ export function wordsOfEvent(event: DescribedEvent): EventWords {
   return { subject: cargoOf(context), facts: '', marks: [] };
 }
 
-/** The model, with the end of the id to tell a terminal's identical handhelds apart. */
-export function deviceOfEvent({ deviceId, context }: DescribedEvent): string | null {
-  return (
-    deviceId &&
-    t('device', { name: `${context.deviceModel ?? ''} ${deviceId.slice(-DEVICE_ID_ENDING)}`.trim() })
-  );
+export function deviceOfEvent({ context: { deviceName, deviceModel } }: DescribedEvent): string | null {
+  return deviceName && t('device', { name: `${deviceName} ${deviceModel ?? ''}`.trim() });
 }

@@ -12,7 +12,7 @@ import { ScreenFrame } from '@/widgets/screen-frame';
 export function SettingsPage(): ReactNode {
   const { t } = useTranslation(['settings', 'signIn', 'tally']);
   const { user } = useSignedIn();
-  const { serverAddress, organisationCode } = useLive(handheld.session.settings);
+  const { deviceName, serverAddress, organisationCode } = useLive(handheld.session.settings);
   const { choice, choose } = useThemeChoice();
   return (
     <ScreenFrame title={t('title')} backTo="/" footer={<SignOutButton />}>
@@ -35,6 +35,7 @@ export function SettingsPage(): ReactNode {
       <Card title={t('device')}>
         <FactRows
           rows={[
+            deviceName !== null && { label: t('deviceName'), value: deviceName },
             { label: t('model'), value: hardware.model },
             { label: t('scanner'), value: t(`tally:source.${hardware.scannerType}`) },
             { label: t('signIn:organisationCode'), value: organisationCode },

@@ -111,11 +111,13 @@ export async function describeEvents(scope: Scope, events: AuditEvent[]): Promis
   return joined.map(({ event, cargo }) => {
     const site = linked(sites, event.siteId);
     const voyage = linked(voyages, event.voyageId);
+    const device = linked(devices, event.deviceId);
     const context = {
       userName: linked(users, event.userId) ?? linked(apiKeys, event.apiKeyId)?.name ?? null,
       siteName: site?.name ?? null,
       timezone: site?.timezone ?? null,
-      deviceModel: linked(devices, event.deviceId)?.model ?? null,
+      deviceName: device?.ticketPrefix ?? null,
+      deviceModel: device?.model ?? null,
       voyageNo: voyage?.voyageNo ?? null,
       vesselName: voyage?.vesselName ?? null,
       driverName: linked(drivers, cargo.scan?.driverId)?.name || null,

@@ -13,6 +13,8 @@ const eventContextSchema = z.object({
   userName: name,
   siteName: name,
   timezone: name,
+  /** The device's ticket prefix, by which Admin lists it. */
+  deviceName: name,
   deviceModel: name,
   voyageNo: name,
   vesselName: name,

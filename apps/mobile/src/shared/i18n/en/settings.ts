@@ -10,6 +10,7 @@ export const settings = {
     switchTo: { day: 'Switch to day colours', night: 'Switch to night colours' },
   },
   device: 'This device',
+  deviceName: 'Name',
   model: 'Model',
   scanner: 'Scans with',
   version: 'Version {{version}}',
