@@ -41,7 +41,7 @@ export function indexManifest<Line extends MatchableLine>(lines: Iterable<Line>)
 }
 
 function fileUnder<Line>(index: Map<string, Line[]>, code: string | null, line: Line): void {
-  const key = matchKey(code ?? '');
+  const key = code && matchKey(code);
   if (!key) return;
   const filed = index.get(key);
   if (!filed) index.set(key, [line]);

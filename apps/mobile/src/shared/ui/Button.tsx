@@ -1,7 +1,6 @@
 import { radius, space, stroke } from '@port-tally/tokens';
 import { type ReactNode, use } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { DensityContext, useTargets, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -43,7 +42,7 @@ export function Button(props: ButtonProps): ReactNode {
         onPress={press}
         style={[styles.button, !iconOnly && styles.padded, { minHeight: height, minWidth: height }]}
       >
-        {working && <ActivityIndicator aria-hidden size={iconSize} color={swatch.text} />}
+        {working && <ActivityIndicator aria-hidden color={swatch.text} />}
         {!working && icon && <Icon name={icon} size={iconSize} colour={swatch.text} />}
         {!iconOnly && (
           <Text step={tall && !atDesk ? 'heading' : 'strong'} align="center" style={{ color: swatch.text }}>

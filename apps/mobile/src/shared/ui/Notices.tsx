@@ -1,8 +1,7 @@
 import { radius, space, type Tone, widths } from '@port-tally/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -12,7 +11,7 @@ import { Text } from './Text';
 /** Show it only while something is under way: it is the one part that moves by itself. */
 export function Spinner({ label, fill }: { label?: string; fill?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { page } = useTheme().colours;
+  const { page, control } = useTheme().colours;
   return (
     <Column
       align="center"
@@ -20,7 +19,7 @@ export function Spinner({ label, fill }: { label?: string; fill?: boolean }): Re
       grow={fill}
       style={[styles.room, fill && { backgroundColor: page }]}
     >
-      <ActivityIndicator size={32} aria-label={label ?? t('loading')} />
+      <ActivityIndicator size="large" color={control.main.outline} aria-label={label ?? t('loading')} />
       {Boolean(label) && (
         <Text ink="second" align="center">
           {label}

@@ -17,7 +17,6 @@ export function AppRoot(): ReactNode {
   const user = session.status === 'signed-in' ? session.user : null;
   const userId = user?.id ?? null;
   const mayHoldScanner = user ? QUAY_ROLES.includes(user.role) : scannerSource === 'hardware';
-  useEffect(() => void handheld.launch(), []);
   // On a shared device, the next user must not be shown what the last one fetched.
   useEffect(() => (userId ? () => queryClient.clear() : undefined), [userId]);
   useNotices();

@@ -30,7 +30,7 @@ export function CardList<Item extends { id: string }>({
       ListEmptyComponent={empty}
       contentContainerStyle={styles.list}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={8}
+      initialNumToRender={4}
       windowSize={5}
     />
   );

@@ -52,8 +52,8 @@ const databaseWorker = {
   async connect(): Promise<ReturnType<typeof proxy<WorkerConnection>>> {
     const { oo1 } = await loading;
     const database = new oo1.DB(`file:${PATH}?vfs=multipleciphers-${VFS}`);
-    // The handheld's file format. With no shared memory here, a write-ahead log needs the lock.
-    database.exec("PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA locking_mode = EXCLUSIVE");
+    // WebAssembly has no AES instructions. With no shared memory here, a write-ahead log needs the lock.
+    database.exec("PRAGMA cipher = 'chacha20'; PRAGMA locking_mode = EXCLUSIVE");
     return proxy<WorkerConnection>({
       select: ({ sql, params }) => database.selectObjects(sql, params?.length ? params : undefined),
       commit: (statements) => database.transaction(() => runAll(database, statements)),
