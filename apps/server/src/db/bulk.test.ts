@@ -37,6 +37,20 @@ it('stores and finds more rows than a statement could bind', async () => {
   expect(await read([])).toEqual([]);
 });
 
+it.each([49, 50, 51, 120])('stores each of %i rows as given, whichever values they share', async (length) => {
+  const rows = Array.from({ length }, (_, n) => ({
+    ...sample(`of-${length}-${String(n).padStart(3, '0')}`),
+    share: n === 48 ? 0.5 : null,
+  }));
+  const ids = rows.map(({ id }) => id);
+  await insertRows(on, 'samples', rows);
+  expect(await read(ids)).toEqual(rows);
+
+  const later = rows.map((row, at) => ({ ...row, at }));
+  await insertRows(on, 'samples', later, { key: ['id'], update: ['at'] });
+  expect(await read(ids)).toEqual(later);
+});
+
 it('keeps, overwrites and updates only what it is told to, and sorts by bytes', async () => {
   const [lower, upper] = ['a "quoted", {id}', 'Z\\'];
   await insertRows(on, 'samples', [sample(lower), sample(upper)]);

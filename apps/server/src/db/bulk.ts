@@ -7,7 +7,7 @@ import type { Connection, Tables } from './connection';
 type Column<T extends keyof Tables> = keyof Tables[T] & string;
 type Row = Record<string, unknown>;
 
-/** Bound as a statement's only value, it has the SQLite driver run the statement once for each row. */
+/** Bound as a statement's only value, it has the SQLite driver run the statement once for each list of values. */
 export class RowBatch {
   constructor(readonly rows: readonly unknown[][]) {}
 }
@@ -19,6 +19,9 @@ interface OnConflict<T extends keyof Tables> {
   update?: readonly Column<T>[];
 }
 
+const GROUP_ROWS = 50;
+
+const placeholders = (columns: readonly string[]): string => `(${columns.map(() => '?').join(', ')})`;
 const quoted = (columns: readonly string[]): string => columns.map((column) => `"${column}"`).join(', ');
 
 function conflictClause(conflict?: { key: readonly string[]; update?: readonly string[] }): string {
@@ -39,7 +42,11 @@ function asRecordSet(rows: readonly Row[], columns: readonly string[]): string {
   return JSON.stringify(records);
 }
 
-async function runForRows(
+async function runWith(db: Connection['db'], statement: string, values: RowBatch | string): Promise<void> {
+  await db.executeQuery({ ...sql.raw(statement).compile(db), parameters: [values] });
+}
+
+function runForRows(
   { db, engine }: Connection,
   statement: string,
   rows: readonly Row[],
@@ -49,7 +56,34 @@ async function runForRows(
     engine === 'sqlite'
       ? new RowBatch(rows.map((row) => columns.map((column) => row[column] ?? null)))
       : asRecordSet(rows, columns);
-  await db.executeQuery({ ...sql.raw(statement).compile(db), parameters: [values] });
+  return runWith(db, statement, values);
+}
+
+/** A query that gives whole groups of rows. A value that they all share is bound once for each group. */
+function asGroups(rows: readonly Row[], columns: readonly string[]): { source: string; values: RowBatch } {
+  const [first = {}] = rows;
+  // A list of values needs at least one column.
+  const varying = columns.filter(
+    (column) => column === columns.at(-1) || rows.some((row) => row[column] !== first[column]),
+  );
+  const shared = columns.filter((column) => !varying.includes(column)).map((column) => first[column] ?? null);
+  const groups: unknown[][] = [];
+  for (let start = 0; start < rows.length; start += GROUP_ROWS) {
+    const group: unknown[] = [...shared];
+    for (const row of rows.slice(start, start + GROUP_ROWS)) {
+      for (const column of varying) group.push(row[column] ?? null);
+    }
+    groups.push(group);
+  }
+  const fields = columns.map((column) =>
+    varying.includes(column) ? `column${varying.indexOf(column) + 1}` : '?',
+  );
+  const list = Array<string>(GROUP_ROWS).fill(placeholders(varying)).join(', ');
+  // Without a `where`, SQLite reads `on conflict` as part of a join.
+  return {
+    source: `select ${fields.join(', ')} from (values ${list}) where true`,
+    values: new RowBatch(groups),
+  };
 }
 
 /** Inserts any number of rows. All have the first row's columns, and no two share a conflict key. */
@@ -61,12 +95,18 @@ export async function insertRows<T extends keyof Tables>(
 ): Promise<void> {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
+  const insert = (source: string): string =>
+    `insert into "${table}" (${quoted(columns)}) ${source}${conflictClause(conflict)}`;
+  const grouped = on.engine === 'sqlite' ? rows.length - (rows.length % GROUP_ROWS) : 0;
+  if (grouped > 0) {
+    const { source, values } = asGroups(rows.slice(0, grouped), columns);
+    await runWith(on.db, insert(source), values);
+  }
   const source =
     on.engine === 'sqlite'
-      ? `values (${columns.map(() => '?').join(', ')})`
+      ? `values ${placeholders(columns)}`
       : `select ${quoted(columns)} from json_populate_recordset(null::"${table}", $1)`;
-  const statement = `insert into "${table}" (${quoted(columns)}) ${source}${conflictClause(conflict)}`;
-  await runForRows(on, statement, rows, columns);
+  await runForRows(on, insert(source), rows.slice(grouped), columns);
 }
 
 /** Finds each row by its `key` columns and sets its others. All rows have the first row's columns. */

@@ -13,10 +13,12 @@ import {
 import { LRUCache } from 'lru-cache';
 import { RowBatch } from './bulk';
 import type { Connection, Tables } from './connection';
+import { quietCheckpoints } from './quiet-checkpoints';
 
 const CACHED_STATEMENTS = 500;
 const PAGE_CACHE_KB = 48_000;
-const CHECKPOINT_PAGES = 10_000;
+const PAGE_BYTES = 8_192;
+const CHECKPOINT_PAGES = 8_000;
 const BUSY_TIMEOUT_MS = 10_000;
 
 /** Takes the write lock at once: a reader that later writes would fail against a command run beside the server. */
@@ -37,7 +39,9 @@ class TransactionalSchemaAdapter extends SqliteAdapter {
   }
 }
 
-function prepare(file: Sqlite.Database, sql: string): SqliteStatement {
+type OnChanges = (rows: number) => void;
+
+function prepare(file: Sqlite.Database, sql: string, onChanges?: OnChanges): SqliteStatement {
   const statement = file.prepare(sql);
   return {
     reader: statement.reader,
@@ -46,20 +50,21 @@ function prepare(file: Sqlite.Database, sql: string): SqliteStatement {
     iterate: (parameters) => file.prepare(sql).iterate(parameters),
     run(parameters) {
       const [batch] = parameters;
-      if (!(batch instanceof RowBatch)) return statement.run(parameters);
+      const rows = batch instanceof RowBatch ? batch.rows : [parameters];
       let changes = 0;
-      for (const row of batch.rows) changes += statement.run(...row).changes;
+      for (const row of rows) changes += statement.run(...row).changes;
+      onChanges?.(changes);
       return { changes, lastInsertRowid: 0 };
     },
   };
 }
 
-function connect(file: Sqlite.Database): Connection {
+function connect(file: Sqlite.Database, onChanges?: OnChanges): Connection {
   // Otherwise `replace into` would slip past the trigger that guards the audit trail.
   file.pragma('recursive_triggers=ON');
   const statements = new LRUCache<string, SqliteStatement>({
     max: CACHED_STATEMENTS,
-    memoMethod: (sql) => prepare(file, sql),
+    memoMethod: (sql) => prepare(file, sql, onChanges),
   });
   const database: SqliteDatabase = {
     close: () => file.close(),
@@ -74,9 +79,17 @@ function connect(file: Sqlite.Database): Connection {
   return { engine: 'sqlite', db: new Kysely<Tables>({ dialect }) };
 }
 
+export function unlock(file: Sqlite.Database, key: Buffer): void {
+  // It runs on the processor's AES instructions: a large commit takes half as long as under the default.
+  file.pragma("cipher='aegis'");
+  file.pragma("algorithm='aegis-256'");
+  file.pragma(`key="x'${key.toString('hex')}'"`);
+}
+
 export function openEncryptedSqlite(path: string, key: Buffer): Connection {
   const file = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
-  file.pragma(`key="x'${key.toString('hex')}'"`);
+  unlock(file, key);
+  file.pragma(`page_size=${PAGE_BYTES}`);
   file.pragma('journal_mode=WAL');
   // Anything less can acknowledge a scan that a power cut then takes back.
   file.pragma('synchronous=FULL');
@@ -87,7 +100,7 @@ export function openEncryptedSqlite(path: string, key: Buffer): Connection {
   // Zeroes what is deleted, so that an erased name does not stay in a free page.
   file.pragma('secure_delete=ON');
   file.pragma(`cache_size=-${PAGE_CACHE_KB}`);
-  return connect(file);
+  return connect(file, quietCheckpoints(file));
 }
 
 /** `image` is an earlier database's `snapshot()`: copying one is far quicker than migrating. */

@@ -17,25 +17,29 @@ export function startOfUtcHour(at: number): number {
   return Math.floor(at / HOUR) * HOUR;
 }
 
+function keyOf({ hour, site_id, user_id }: Pick<CaptureHourRow, 'hour' | 'site_id' | 'user_id'>): string {
+  return `${hour}/${site_id}/${user_id}`;
+}
+
 /** Call once for each batch, in its write transaction, with the records it stored for the first time. */
 export async function countCaptures(scope: Scope, captures: readonly CountedCapture[]): Promise<void> {
   if (captures.length === 0) return;
   const rows = new Map<string, CaptureHourRow>();
+  let row: CaptureHourRow | undefined;
   for (const { kind, siteId, userId, at } of captures) {
     const hour = startOfUtcHour(at);
-    const key = `${hour}/${siteId}/${userId}`;
-    const row = rows.get(key) ?? {
-      org_id: scope.orgId,
-      hour,
-      site_id: siteId,
-      user_id: userId,
-      scans: 0,
-      tickets: 0,
+    // A handheld's captures come in order, so nearly each falls in the same row as the one before.
+    if (row?.hour !== hour || row.site_id !== siteId || row.user_id !== userId) {
+      const place = { org_id: scope.orgId, hour, site_id: siteId, user_id: userId };
+      row = rows.get(keyOf(place)) ?? { ...place, scans: 0, tickets: 0, first_at: at, last_at: at };
+      rows.set(keyOf(place), row);
+    }
+    addInto(row, {
+      scans: Number(kind === 'scans'),
+      tickets: Number(kind === 'tickets'),
       first_at: at,
       last_at: at,
-    };
-    rows.set(key, row);
-    addInto(row, { scans: 0, tickets: 0, [kind]: 1, first_at: at, last_at: at });
+    });
   }
 
   const earlier = await scope.db
@@ -46,15 +50,15 @@ export async function countCaptures(scope: Scope, captures: readonly CountedCapt
       isOneOf(
         scope,
         'hour',
-        [...rows.values()].map((row) => row.hour),
+        [...rows.values()].map(({ hour }) => hour),
       ),
     )
     .where(isOneOf(scope, 'site_id', new Set(captures.map(({ siteId }) => siteId))))
     .where(isOneOf(scope, 'user_id', new Set(captures.map(({ userId }) => userId))))
     .execute();
   for (const stored of earlier) {
-    const row = rows.get(`${stored.hour}/${stored.site_id}/${stored.user_id}`);
-    if (row) addInto(row, stored);
+    const added = rows.get(keyOf(stored));
+    if (added) addInto(added, stored);
   }
   await insertRows(scope, 'capture_hours', [...rows.values()], {
     key: ['org_id', 'hour', 'site_id', 'user_id'],

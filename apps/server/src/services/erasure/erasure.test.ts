@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { DAY } from '@port-tally/domain';
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { unlock } from '../../db/sqlite';
 import { deriveKey } from '../../keys/cipher';
 import { ROUTE_TABLE } from '../../routes/route-table';
 import { makeScratch, startTestServer } from '../../test-support';
@@ -156,7 +157,7 @@ it("leaves none of an erased person's sealed bytes in the embedded database's pa
   const file = join(embedded.settings.dataDir, 'tally.db');
   const countInPages = () => {
     const copy = new Sqlite(file, { readonly: true });
-    copy.pragma(`key="x'${deriveKey(keyring.exportForBackup(), 'database').export().toString('hex')}'"`);
+    unlock(copy, deriveKey(keyring.exportForBackup(), 'database').export());
     const pages = copy.serialize();
     copy.close();
     return [...drivers, ...users].filter(({ sealed }) => pages.includes(sealed.subarray(0, 32))).length;
