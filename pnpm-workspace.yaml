@@ -13,3 +13,5 @@ patchedDependencies:
   # On Android, scanning stalls after an empty frame and each remount leaks a decoder (both fixed in 58.0.9).
   # Each remount also leaks the camera's view, which the activity keeps with its torch setting.
   expo-camera@57.0.6: patches/expo-camera@57.0.6.patch
+  # Keeps every address that was ever shown, and each scan has an address of its own.
+  expo-router@57.0.32: patches/expo-router@57.0.32.patch
