@@ -1,5 +1,5 @@
 import type { Driver } from '@port-tally/domain';
-import type { Live, ScanOutcome, ScanPrompt, ScanView } from '@port-tally/sync';
+import { Listeners, type Live, type ScanOutcome, type ScanPrompt, type ScanView } from '@port-tally/sync';
 import type { Outcome } from '@/shared/device/feedback';
 
 /** One call to the store: a scan, or the answer to a question about one. */
@@ -47,13 +47,13 @@ function subjectOf({ id, prompt }: Question): string {
 }
 
 export function createScanLoop(signal: (outcome: Outcome) => void): ScanLoop {
-  const watchers = new Set<() => void>();
+  const watchers = new Listeners();
   let questions: Question[] = [];
   let asked = 0;
 
   function show(next: Question[]): void {
     questions = next;
-    watchers.forEach((watcher) => watcher());
+    watchers.tell();
   }
 
   /** Stores, then sounds, and only then lets anything be drawn. */
@@ -67,13 +67,7 @@ export function createScanLoop(signal: (outcome: Outcome) => void): ScanLoop {
   }
 
   return {
-    questions: {
-      get: () => questions,
-      subscribe(watcher) {
-        watchers.add(watcher);
-        return () => watchers.delete(watcher);
-      },
-    },
+    questions: { get: () => questions, subscribe: watchers.add },
     async take(step, sequel) {
       const raised = await run(step, sequel);
       if (raised && !questions.map(subjectOf).includes(subjectOf(raised))) show([...questions, raised]);
