@@ -27,9 +27,12 @@ function boundTo(name: string, iv: Uint8Array<ArrayBuffer>): AesGcmParams {
 
 export const secrets: SecretStore = {
   async get(name) {
-    const wrapped = await inTurn(name, () => get<WrappedSecret>(name, secretStore));
+    const [wrapped, key] = await Promise.all([
+      inTurn(name, () => get<WrappedSecret>(name, secretStore)),
+      wrappingKey(),
+    ]);
     if (!wrapped) return null;
-    const plain = await crypto.subtle.decrypt(boundTo(name, wrapped.iv), await wrappingKey(), wrapped.sealed);
+    const plain = await crypto.subtle.decrypt(boundTo(name, wrapped.iv), key, wrapped.sealed);
     return new TextDecoder().decode(plain);
   },
   set: (name, value) =>

@@ -20,12 +20,20 @@ function becomeOnlyTab(): Promise<void> {
   });
 }
 
-async function startWorker(triesLeft = MOUNT_TRIES): Promise<Remote<DatabaseWorker>> {
+function spawn(): { thread: Worker; fault: Promise<unknown> } {
   const thread = new Worker('/runtime/database-worker.js', { type: 'module' });
+  return { thread, fault: new Promise((heard) => (thread.onerror = heard)) };
+}
+
+/** Loads its WebAssembly while the page is still starting. It touches no file until it is mounted. */
+const spares = [spawn()];
+
+async function startWorker(triesLeft = MOUNT_TRIES): Promise<Remote<DatabaseWorker>> {
+  const { thread, fault } = spares.pop() ?? spawn();
   const worker = wrap<DatabaseWorker>(thread);
   try {
     await new Promise((mounted, failed) => {
-      thread.onerror = failed;
+      void fault.then(failed);
       worker.mount().then(mounted, failed);
     });
     return worker;
