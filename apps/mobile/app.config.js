@@ -34,6 +34,8 @@ module.exports = {
     supportsTablet: true,
     infoPlist: { NSLocalNetworkUsageDescription: "Sends the tally to the terminal's server." },
   },
+  // A link to a screen that does not exist is then a type error.
+  experiments: { typedRoutes: true },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: NIGHT_PAGE },
   plugins: [
     'expo-router',

@@ -11,6 +11,12 @@ import {
 } from './harness/quay-jobs';
 import { countRenders } from './harness/renders';
 
+test('on a bulk voyage, the Tickets tile leads to the shift’s tickets', async ({ terminal, clerk }) => {
+  await terminal.openVoyage({ lines: [WHEAT] });
+  await startAt(clerk, 'Tickets: 0');
+  await expect(clerk.text('No tickets yet this shift')).toBeVisible();
+});
+
 test.describe('with the stand-in indicator', () => {
   test.use({ demoRoutes: true });
 

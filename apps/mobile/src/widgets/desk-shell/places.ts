@@ -1,8 +1,9 @@
+import type { Href } from 'expo-router';
 import type { IconName } from '@/shared/ui';
 
 export interface Place {
   name: 'dashboard' | 'voyages' | 'trace' | 'archive' | 'admin' | 'shift' | 'settings';
-  path: `/${string}`;
+  path: Extract<Href, string>;
   icon: IconName;
   currentIcon: IconName;
 }

@@ -16,7 +16,7 @@ function TicketsTile(): ReactNode {
       compact
       label={t('tile.tickets')}
       value={tickets.length}
-      onPress={() => router.navigate('/quay/tickets')}
+      onPress={() => router.navigate('/quay/weigh')}
     />
   );
 }
