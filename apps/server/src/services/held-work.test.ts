@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { startTestServer } from '../test-support';
+import { describe, expect, it } from 'vitest';
 import { succeeded, vinNumbered } from '../test-support/desk';
 import { minutesAgo, openQuay, sendWrites } from '../test-support/quay';
 import { setLicence } from './provisioning';
+import { onFreshQuay } from '../test-support/fresh-quay';
 
-let server;
-let quay;
-let clerk;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.stop());
-beforeEach(async () => {
-  quay = await openQuay(server);
-  clerk = await quay.onShift();
-});
+let server, quay, clerk;
+onFreshQuay((fresh) => ({ server, quay, clerk } = fresh));
 
 const changeOperator = (change) =>
   succeeded(quay.manager.patch(`/users/${quay.org.users.operator.id}`, change));

@@ -1,19 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { LIMITS } from '@port-tally/domain';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { startTestServer } from '../test-support';
+import { describe, expect, it } from 'vitest';
 import { jpeg } from '../test-support/jpeg';
 import { openQuay } from '../test-support/quay';
+import { onFreshQuay } from '../test-support/fresh-quay';
 
-let server;
-let quay;
-let clerk;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.stop());
-beforeEach(async () => {
-  quay = await openQuay(server);
-  clerk = await quay.onShift();
-});
+let server, quay, clerk;
+onFreshQuay((fresh) => ({ server, quay, clerk } = fresh));
 
 async function announced() {
   const id = randomUUID();

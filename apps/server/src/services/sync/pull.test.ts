@@ -1,18 +1,11 @@
 import { syncReplySchema } from '@port-tally/domain';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { startTestServer } from '../../test-support';
+import { describe, expect, it } from 'vitest';
 import { openVoyage, vinNumbered } from '../../test-support/desk';
 import { carManifest, minutesAgo, MIXED_MANIFEST, openQuay } from '../../test-support/quay';
+import { onFreshQuay } from '../../test-support/fresh-quay';
 
-let server;
-let quay;
-let clerk;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.stop());
-beforeEach(async () => {
-  quay = await openQuay(server);
-  clerk = await quay.onShift();
-});
+let server, quay, clerk;
+onFreshQuay((fresh) => ({ server, quay, clerk } = fresh));
 
 async function pull(who, cursor?, writes = [], voyageId = quay.voyageId) {
   return syncReplySchema.parse((await who.post('/sync', { writes, pull: { voyageId, cursor } })).body).pulled;

@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { startTestServer } from '../../test-support';
+import { describe, expect, it } from 'vitest';
 import { openVoyage, vinNumbered } from '../../test-support/desk';
 import { carManifest, minutesAgo, MIXED_MANIFEST, openQuay, sendWrites } from '../../test-support/quay';
+import { onFreshQuay } from '../../test-support/fresh-quay';
 
-let server;
-let quay;
-let clerk;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.stop());
-beforeEach(async () => {
-  quay = await openQuay(server);
-  clerk = await quay.onShift();
-});
+let server, quay, clerk;
+onFreshQuay((fresh) => ({ server, quay, clerk } = fresh));
 
 const again = (write) => ({ ...write, writeId: randomUUID() });
 const eventsAbout = async (id) =>

@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { startTestServer, TEST_PIN } from '../../../test-support';
-import { minutesAgo, openQuay } from '../../../test-support/quay';
+import { describe, expect, it } from 'vitest';
+import { TEST_PIN } from '../../../test-support';
+import { minutesAgo } from '../../../test-support/quay';
+import { onFreshQuay } from '../../../test-support/fresh-quay';
 
-let server;
-let quay;
-let clerk;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.stop());
-beforeEach(async () => {
-  quay = await openQuay(server);
-  clerk = await quay.onShift();
-});
+let server, quay, clerk;
+onFreshQuay((fresh) => ({ server, quay, clerk } = fresh));
 
 const witnessFor = async (subject) =>
   (await clerk.post('/pin/verify', { pin: TEST_PIN, subject })).body.witnessId;
