@@ -85,6 +85,8 @@ interface LaunchRow {
   launch_no: number;
   last_write_at: number | null;
   last_write_monotonic_ms: number;
+  last_retry_at: number | null;
+  last_retry_monotonic_ms: number;
 }
 
 export interface CargoTables extends RecordTables {
@@ -186,6 +188,8 @@ export const cargoSchema: SchemaStep[] = [
       launch_no: 'integer',
       last_write_at: 'integer?',
       last_write_monotonic_ms: 'real',
+      last_retry_at: 'integer?',
+      last_retry_monotonic_ms: 'real',
     },
     key: ['org_id', 'device_id', 'launch_hash'],
   }),

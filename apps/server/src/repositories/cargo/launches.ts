@@ -11,6 +11,9 @@ export interface Launch {
   launchNo: number;
   lastWriteAt: number | null;
   lastWriteMonotonicMs: number;
+  /** Likewise for the last write that arrived after a newer one. */
+  lastRetryAt: number | null;
+  lastRetryMonotonicMs: number;
 }
 
 /** Handhelds keep acknowledged writes for a week; after that a launch is rarely heard of again. */
@@ -33,6 +36,8 @@ export async function findLaunches({ db, orgId }: Scope, deviceId: string): Prom
       'launch_no as launchNo',
       'last_write_at as lastWriteAt',
       'last_write_monotonic_ms as lastWriteMonotonicMs',
+      'last_retry_at as lastRetryAt',
+      'last_retry_monotonic_ms as lastRetryMonotonicMs',
     ])
     .where('org_id', '=', orgId)
     .where('device_id', '=', deviceId)
@@ -63,9 +68,20 @@ export async function saveLaunches(
     launch_no: launch.launchNo,
     last_write_at: launch.lastWriteAt,
     last_write_monotonic_ms: launch.lastWriteMonotonicMs,
+    last_retry_at: launch.lastRetryAt,
+    last_retry_monotonic_ms: launch.lastRetryMonotonicMs,
   }));
   await insertRows(scope, 'launches', rows, {
     key: ['org_id', 'device_id', 'launch_hash'],
-    update: ['seen_at', 'monotonic_ms', 'skew_ms', 'launch_no', 'last_write_at', 'last_write_monotonic_ms'],
+    update: [
+      'seen_at',
+      'monotonic_ms',
+      'skew_ms',
+      'launch_no',
+      'last_write_at',
+      'last_write_monotonic_ms',
+      'last_retry_at',
+      'last_retry_monotonic_ms',
+    ],
   });
 }

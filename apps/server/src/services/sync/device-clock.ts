@@ -6,7 +6,13 @@ export const CLOCK_TOLERANCE_MS = 2 * millisecondsInMinute;
 const LONGEST_OFFLINE_MS = 26 * millisecondsInWeek;
 /** The server gives up on a request that takes longer. */
 const LONGEST_TRANSIT_MS = 5 * millisecondsInMinute;
-const NO_WRITES = { launchNo: 0, lastWriteAt: null, lastWriteMonotonicMs: 0 };
+const NO_WRITES = {
+  launchNo: 0,
+  lastWriteAt: null,
+  lastWriteMonotonicMs: 0,
+  lastRetryAt: null,
+  lastRetryMonotonicMs: 0,
+};
 
 type Report = Pick<NonNullable<SyncRequest['report']>, 'sentAt' | 'launchId' | 'monotonicMs'>;
 type Stamp = Pick<WriteEnvelope, 'launchId' | 'launchNo' | 'monotonicMs'>;
@@ -66,13 +72,16 @@ export class DeviceClock {
       this.#placing = { launchId, launch };
     }
     const { launch } = this.#placing;
-    // A write that comes again, or after a Retry, is older than its launch's last, which sets no bound on it.
+    // A write that comes again, or after a Retry, is older than its launch's last. It follows others like it.
     const isNewest = monotonicMs >= launch.lastWriteMonotonicMs;
-    if (isNewest) this.#previousWriteAt = Math.max(this.#previousWriteAt, launch.lastWriteAt ?? -Infinity);
+    const earlierRetryAt = monotonicMs > launch.lastRetryMonotonicMs ? launch.lastRetryAt : null;
+    const follows = isNewest ? launch.lastWriteAt : earlierRetryAt;
+    this.#previousWriteAt = Math.max(this.#previousWriteAt, follows ?? -Infinity);
 
     // Even a millisecond out of order, a car scanned again after it was taken off would go uncounted.
     const at = Math.max(this.#timeInLaunch(launch, claimed, monotonicMs), this.#previousWriteAt + 1);
     if (isNewest) Object.assign(launch, { lastWriteAt: at, lastWriteMonotonicMs: monotonicMs });
+    else Object.assign(launch, { lastRetryAt: at, lastRetryMonotonicMs: monotonicMs });
     return (this.#previousWriteAt = at);
   }
 
