@@ -87,6 +87,7 @@ interface LaunchRow {
   last_write_monotonic_ms: number;
   last_retry_at: number | null;
   last_retry_monotonic_ms: number;
+  last_correction_ms: number;
 }
 
 export interface CargoTables extends RecordTables {
@@ -190,6 +191,7 @@ export const cargoSchema: SchemaStep[] = [
       last_write_monotonic_ms: 'real',
       last_retry_at: 'integer?',
       last_retry_monotonic_ms: 'real',
+      last_correction_ms: 'integer',
     },
     key: ['org_id', 'device_id', 'launch_hash'],
   }),

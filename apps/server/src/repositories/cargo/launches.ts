@@ -14,6 +14,8 @@ export interface Launch {
   /** Likewise for the last write that arrived after a newer one. */
   lastRetryAt: number | null;
   lastRetryMonotonicMs: number;
+  /** What was last added to a write's time, which a retry needs after the clock has been put right. */
+  lastCorrectionMs: number;
 }
 
 /** Handhelds keep acknowledged writes for a week; after that a launch is rarely heard of again. */
@@ -38,6 +40,7 @@ export async function findLaunches({ db, orgId }: Scope, deviceId: string): Prom
       'last_write_monotonic_ms as lastWriteMonotonicMs',
       'last_retry_at as lastRetryAt',
       'last_retry_monotonic_ms as lastRetryMonotonicMs',
+      'last_correction_ms as lastCorrectionMs',
     ])
     .where('org_id', '=', orgId)
     .where('device_id', '=', deviceId)
@@ -70,6 +73,7 @@ export async function saveLaunches(
     last_write_monotonic_ms: launch.lastWriteMonotonicMs,
     last_retry_at: launch.lastRetryAt,
     last_retry_monotonic_ms: launch.lastRetryMonotonicMs,
+    last_correction_ms: launch.lastCorrectionMs,
   }));
   await insertRows(scope, 'launches', rows, {
     key: ['org_id', 'device_id', 'launch_hash'],
@@ -82,6 +86,7 @@ export async function saveLaunches(
       'last_write_monotonic_ms',
       'last_retry_at',
       'last_retry_monotonic_ms',
+      'last_correction_ms',
     ],
   });
 }

@@ -12,6 +12,7 @@ const NO_WRITES = {
   lastWriteMonotonicMs: 0,
   lastRetryAt: null,
   lastRetryMonotonicMs: 0,
+  lastCorrectionMs: 0,
 };
 
 type Report = Pick<NonNullable<SyncRequest['report']>, 'sentAt' | 'launchId' | 'monotonicMs'>;
@@ -78,8 +79,10 @@ export class DeviceClock {
     const follows = isNewest ? launch.lastWriteAt : earlierRetryAt;
     this.#previousWriteAt = Math.max(this.#previousWriteAt, follows ?? -Infinity);
 
+    const skews = [launch.skewMs, 0, isNewest ? 0 : launch.lastCorrectionMs];
     // Even a millisecond out of order, a car scanned again after it was taken off would go uncounted.
-    const at = Math.max(this.#timeInLaunch(launch, claimed, monotonicMs), this.#previousWriteAt + 1);
+    const at = Math.max(this.#timeInLaunch(launch, claimed, monotonicMs, skews), this.#previousWriteAt + 1);
+    if (Math.abs(at - claimed) > CLOCK_TOLERANCE_MS) launch.lastCorrectionMs = at - claimed;
     if (isNewest) Object.assign(launch, { lastWriteAt: at, lastWriteMonotonicMs: monotonicMs });
     else Object.assign(launch, { lastRetryAt: at, lastRetryMonotonicMs: monotonicMs });
     return (this.#previousWriteAt = at);
@@ -104,7 +107,7 @@ export class DeviceClock {
     return { ...NO_WRITES, seenAt, monotonicMs, skewMs: seenAt - claimed };
   }
 
-  #timeInLaunch(launch: Launch, claimed: number, monotonicMs: number): number {
+  #timeInLaunch(launch: Launch, claimed: number, monotonicMs: number, skews: number[]): number {
     const sinceSeen = monotonicMs - launch.monotonicMs;
     const ifAwake = Math.round(launch.seenAt + sinceSeen);
     if (Math.abs(claimed - ifAwake) <= CLOCK_TOLERANCE_MS && ifAwake <= this.receivedAt) return claimed;
@@ -112,7 +115,8 @@ export class DeviceClock {
     // Sleep can only put a write further from the moment that the launch was seen.
     const isSleep = (at: number): boolean =>
       (sinceSeen < 0 ? ifAwake - at : at - ifAwake) >= -CLOCK_TOLERANCE_MS;
-    const [byWallClock] = [claimed + launch.skewMs, claimed]
+    const [byWallClock] = skews
+      .map((skew) => claimed + skew)
       .filter((at) => isSleep(at) && this.#isPossible(at))
       .sort((a, b) => Math.abs(a - ifAwake) - Math.abs(b - ifAwake));
     if (byWallClock === claimed) return claimed;

@@ -197,20 +197,35 @@ describe('a batch of writes', () => {
     expect(stored.flags).toEqual(['clock-skew']);
     expect(stored.capturedAt > minutesAgo(2) && stored.capturedAt <= minutesAgo(0)).toBe(true);
   });
+});
 
-  it('keeps the order of overtaken work from one request to the next, when the clock was set back', async () => {
+describe('work that newer work overtook, from a clock that was set back and then put right', () => {
+  /** Sends, 60 minutes into a launch, one scan made so many minutes into it. */
+  function send(minute, claimedAgo, record) {
     const launch = { launchId: 'one', launchNo: 1 };
-    const send = (minute, claimedAgo) => {
-      const write = clerk.write('scan', { capturedAt: minutesAgo(claimedAgo) });
-      const clocks = { sentAt: minutesAgo(0), monotonicMs: 60 * MINUTE };
-      const report = { ...launch, ...clocks, batteryLevel: 1, queueLength: 0, refusedCount: 0 };
-      return sendWrites(clerk, [{ ...write, ...launch, monotonicMs: minute * MINUTE }], { report });
-    };
+    const write = clerk.write('scan', { capturedAt: minutesAgo(claimedAgo), ...record });
+    const clocks = { sentAt: minutesAgo(0), monotonicMs: 60 * MINUTE };
+    const report = { ...launch, ...clocks, batteryLevel: 1, queueLength: 0, refusedCount: 0 };
+    return sendWrites(clerk, [{ ...write, ...launch, monotonicMs: minute * MINUTE }], { report });
+  }
+
+  async function minutesAfterFirstStored() {
+    const times = (await quay.list('scans')).map(({ capturedAt }) => Date.parse(capturedAt));
+    return times.map((at) => Math.round((at - times[0]) / MINUTE));
+  }
+
+  it('keeps its order from one request to the next', async () => {
     await send(59, 1);
     await send(40, 20);
     await send(45, 25);
+    expect(await minutesAfterFirstStored()).toEqual([0, -19, -14]);
+  });
 
-    const times = (await quay.list('scans')).map(({ capturedAt }) => Date.parse(capturedAt));
-    expect(times.map((at) => Math.round((at - times[0]) / MINUTE))).toEqual([0, -19, -14]);
+  it('is corrected on a retry as it was when it was refused', async () => {
+    await send(40, 20);
+    await send(45, 195, { shiftId: randomUUID() });
+    await send(59, 1);
+    await send(45, 195);
+    expect(await minutesAfterFirstStored()).toEqual([0, 19, 5]);
   });
 });
