@@ -1,10 +1,10 @@
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { MINUTE } from '@port-tally/domain';
 import { allOf, succeeded } from '@port-tally/server/test-support/desk';
 import { expect, test } from 'vitest';
 import { Chance } from '../support/chance';
-import { MINUTE } from '../support/durations';
 import { Installation, Process } from './installation';
 import { photoOf, TirelessClerk } from './tireless-clerk';
 

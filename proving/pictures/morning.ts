@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { ManifestLine } from '@port-tally/domain';
+import { HOUR, MINUTE, SECOND, type ManifestLine } from '@port-tally/domain';
 import { DEMO_TRUCKS } from '@port-tally/server/demo/cargo';
 import { ShiftWork } from '@port-tally/server/test-support/desk';
 import { Chance } from '../support/chance';
-import { HOUR, MINUTE, SECOND } from '../support/durations';
 import type { DemoTerminal } from './demo-terminal';
 
 export const CAR_CARRIER = 'Meridian Petrel';

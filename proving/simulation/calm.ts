@@ -1,5 +1,5 @@
+import { MINUTE } from '@port-tally/domain';
 import { setLicence } from '@port-tally/server/services/provisioning';
-import { MINUTE } from '../support/durations';
 import { getToWork } from './moves/clerk';
 import type { Terminal } from './terminal';
 import type { SimulatedDevice } from './world/device';

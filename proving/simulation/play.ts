@@ -1,4 +1,4 @@
-import { SECOND } from '../support/durations';
+import { SECOND } from '@port-tally/domain';
 import { calmDown, onEveryDevice } from './calm';
 import { checkAgreement } from './model/agreement';
 import { checkChanges } from './model/changes';

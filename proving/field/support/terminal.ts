@@ -16,7 +16,7 @@ import { VirtualClock } from '../../support/virtual-clock';
 import { Device } from './device';
 import { FaultyNetwork } from './faulty-network';
 
-export { DAY, HOUR, MINUTE, SECOND } from '../../support/durations';
+export { DAY, HOUR, MINUTE, SECOND } from '@port-tally/domain';
 
 export function cars(count: number): Partial<ManifestLine>[] {
   return carLines(...Array.from({ length: count }, (_, index) => index + 1));

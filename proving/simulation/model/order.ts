@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '../../support/durations';
+import { MINUTE, SECOND } from '@port-tally/domain';
 import type { Terminal } from '../terminal';
 import type { SimulatedDevice } from '../world/device';
 import type { Attempt } from './ledger';

@@ -1,5 +1,5 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@port-tally/domain';
 import { setLicence } from '@port-tally/server/services/provisioning';
-import { DAY, HOUR, MINUTE, SECOND } from '../../support/durations';
 import type { Terminal } from '../terminal';
 import type { SimulatedDevice } from '../world/device';
 import { CAR_SERIALS, manifestOf } from '../world/port';

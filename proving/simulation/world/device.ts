@@ -1,3 +1,4 @@
+import { DAY, SECOND } from '@port-tally/domain';
 import {
   createHandheld,
   DeviceRefusal,
@@ -6,7 +7,6 @@ import {
   type HandheldPorts,
 } from '@port-tally/sync';
 import { AxiosError } from 'axios';
-import { DAY, SECOND } from '../../support/durations';
 import { storageInMemory, type HandheldStorage } from '../../support/handheld-storage';
 import { nodePorts, SetConditions } from '../../support/node-handheld';
 import { Radio, SERVER_ADDRESS } from './radio';

@@ -1,4 +1,4 @@
-import type { Account, ManifestLine, Page, StoredVoyage } from '@port-tally/domain';
+import { HOUR, type Account, type ManifestLine, type Page, type StoredVoyage } from '@port-tally/domain';
 import { migrate } from '@port-tally/server/db/migrate';
 import { openMemorySqlite } from '@port-tally/server/db/sqlite';
 import { found } from '@port-tally/server/failure';
@@ -11,7 +11,6 @@ import { carLines } from '@port-tally/server/test-support/desk';
 import { callDirectly } from '@port-tally/server/test-support/direct-call';
 import { CHEAP_HASHES, TEST_PASSWORD, TEST_PIN } from '@port-tally/server/test-support/organisation';
 import { Chance } from '../../support/chance';
-import { HOUR } from '../../support/durations';
 import { DAWN } from './world';
 
 export const ACCOUNT = { organisationCode: 'simulated', password: TEST_PASSWORD };

@@ -1,7 +1,6 @@
-import { FAILURES, type SyncReply } from '@port-tally/domain';
+import { MINUTE, SECOND, FAILURES, type SyncReply } from '@port-tally/domain';
 import { parseJsonBody, unzipBody } from '@port-tally/server/http/request-body';
 import axios, { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
-import { MINUTE, SECOND } from '../../support/durations';
 import type { Call, Reply, SimulatedServer } from './server';
 import type { World } from './world';
 

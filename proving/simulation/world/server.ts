@@ -1,3 +1,4 @@
+import { SECOND } from '@port-tally/domain';
 import type { Scope } from '@port-tally/server/db/connection';
 import { openMemorySqlite } from '@port-tally/server/db/sqlite';
 import { Keyring } from '@port-tally/server/keys/keyring';
@@ -5,7 +6,6 @@ import { rememberManifest } from '@port-tally/server/repositories/manifest-cache
 import type { ServerContext } from '@port-tally/server/test-support';
 import { callDirectly } from '@port-tally/server/test-support/direct-call';
 import { CHEAP_HASHES } from '@port-tally/server/test-support/organisation';
-import { SECOND } from '../../support/durations';
 import type { Port } from './port';
 import type { World } from './world';
 

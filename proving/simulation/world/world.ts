@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { SECOND } from '@port-tally/domain';
 import type { Unsubscribe } from '@port-tally/sync';
 import { Chance } from '../../support/chance';
-import { SECOND } from '../../support/durations';
 import { VirtualClock } from '../../support/virtual-clock';
 
 export const DAWN = Date.UTC(2027, 2, 1, 6);

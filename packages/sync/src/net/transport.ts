@@ -1,10 +1,10 @@
+import { SECOND } from '@port-tally/domain';
 import axios, { isAxiosError, type AxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { strFromU8 } from 'fflate';
 import { RequestFailure } from '../api/failures';
 import type { ServerCall } from '../api/session';
 import type { PowerMonitor } from '../power/monitor';
 import type { Runtime } from '../runtime/runtime';
-import { SECOND } from '../runtime/timekeeper';
 import { connectionFailureKind, failureOfReply } from './replies';
 
 const BASE_DEADLINE = 15 * SECOND;

@@ -1,4 +1,4 @@
-import { MINUTE } from '../runtime/timekeeper';
+import { MINUTE } from '@port-tally/domain';
 
 interface LevelSample {
   at: number;

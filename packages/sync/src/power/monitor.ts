@@ -1,8 +1,8 @@
+import { MINUTE } from '@port-tally/domain';
 import { dequal } from 'dequal';
 import type { DeviceConditions } from '../ports';
 import { Listeners } from '../runtime/listeners';
 import type { Runtime } from '../runtime/runtime';
-import { MINUTE } from '../runtime/timekeeper';
 import { followDischarge, forecastFlat, type Discharge } from './forecast';
 import { powerPolicy } from './policy';
 

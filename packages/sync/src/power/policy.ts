@@ -1,6 +1,6 @@
+import { MINUTE, SECOND } from '@port-tally/domain';
 import type { PowerPolicy } from '../api/queue';
 import type { DeviceConditions } from '../ports';
-import { MINUTE, SECOND } from '../runtime/timekeeper';
 
 type Mode = PowerPolicy['mode'];
 

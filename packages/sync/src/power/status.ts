@@ -1,6 +1,7 @@
+import { HOUR, SECOND } from '@port-tally/domain';
 import type { PowerStatus } from '../api/queue';
 import { postOf, type Core } from '../core';
-import { HOUR, SECOND, toInstant } from '../runtime/timekeeper';
+import { toInstant } from '../runtime/timekeeper';
 import type { Scheduler } from '../sending/scheduler';
 
 const LONGEST_SHIFT = 12 * HOUR;

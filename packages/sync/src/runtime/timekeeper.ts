@@ -1,9 +1,5 @@
+import { DAY, MINUTE, SECOND } from '@port-tally/domain';
 import type { Clock } from '../ports';
-
-export const SECOND = 1_000;
-export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
 
 /** Before the app existed, and after the dates that handhelds reset to. */
 const EARLIEST_PLAUSIBLE = Date.UTC(2025, 0, 1);

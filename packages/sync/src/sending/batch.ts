@@ -1,8 +1,7 @@
-import { LIMITS, type SyncRequest } from '@port-tally/domain';
+import { SECOND, LIMITS, type SyncRequest } from '@port-tally/domain';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { Gzip, strToU8 } from 'fflate';
 import type { Call } from '../net/transport';
-import { SECOND } from '../runtime/timekeeper';
 import type { DeviceStore } from '../store/device-store';
 import { readBodies, type PendingEntry } from '../store/outbox-rows';
 import { slicesOf } from '../store/pulled';

@@ -1,7 +1,7 @@
+import { MINUTE, SECOND } from '@port-tally/domain';
 import { RequestFailure, type RequestFailureKind } from '../api/failures';
 import type { Unsubscribe } from '../ports';
 import { tolerate, type Runtime } from '../runtime/runtime';
-import { MINUTE, SECOND } from '../runtime/timekeeper';
 
 const FIRST_BACKOFF = 2 * SECOND;
 const FAILED_AFTER = 5 * MINUTE;

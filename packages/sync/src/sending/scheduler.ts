@@ -1,6 +1,6 @@
+import { HOUR, MINUTE } from '@port-tally/domain';
 import { clerkOf, postOf, type Core } from '../core';
 import type { DeviceConditions } from '../ports';
-import { HOUR, MINUTE } from '../runtime/timekeeper';
 import type { DeviceStore } from '../store/device-store';
 import { keepHouse } from './housekeeping';
 import { Lane } from './lane';

@@ -1,10 +1,9 @@
-import { renewedSchema, type DeviceStanding, type Renewed } from '@port-tally/domain';
+import { SECOND, renewedSchema, type DeviceStanding, type Renewed } from '@port-tally/domain';
 import { RequestFailure } from '../api/failures';
 import type { Credentials } from '../api/session';
 import { parseReply } from '../net/replies';
 import type { Destination } from '../net/transport';
 import { Listeners } from '../runtime/listeners';
-import { SECOND } from '../runtime/timekeeper';
 import { isSameAccount, type Account } from './keyring';
 import { askServer, prepareOfflineSignIn, type SignInParts } from './sign-in';
 

@@ -1,12 +1,11 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { signedInSchema, type SignedIn } from '@port-tally/domain';
+import { DAY, signedInSchema, type SignedIn } from '@port-tally/domain';
 import { DeviceRefusal, type RequestFailure } from '../api/failures';
 import type { Credentials } from '../api/session';
 import { parseReply } from '../net/replies';
 import type { Transport } from '../net/transport';
 import type { Runtime } from '../runtime/runtime';
-import { DAY } from '../runtime/timekeeper';
 import type { Account, Keyring } from './keyring';
 import { makeVerifier, verifies } from './verifier';
 

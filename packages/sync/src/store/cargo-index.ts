@@ -2,6 +2,7 @@ import {
   byCaptureTime,
   carKey,
   countTally,
+  emptyTally,
   indexManifest,
   matchKey,
   settleLine,
@@ -48,10 +49,7 @@ export class CargoIndex {
   readonly manifest: ManifestIndex<LinePlan>;
   /** How many lines are not withdrawn. */
   readonly currentLines: number;
-  readonly tally: Tally = {
-    totals: { talliedUnits: 0, talliedPieces: 0, talliedKg: 0, unmanifestedCount: 0 },
-    byLine: new Map(),
-  };
+  readonly tally: Tally = emptyTally();
   /** Cargo scans that still stand, with their amendments applied. */
   readonly standing = new Map<string, Scan>();
   // Scan ids, oldest first.

@@ -1,6 +1,7 @@
+import { DAY } from '@port-tally/domain';
 import type { PhotoLocker, SqlStatement } from '../ports';
 import { notSaved } from '../runtime/runtime';
-import { DAY, toInstant } from '../runtime/timekeeper';
+import { toInstant } from '../runtime/timekeeper';
 import type { Database, Sql } from './database';
 import type { DeviceStore } from './device-store';
 import { without } from './notes';

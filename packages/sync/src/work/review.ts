@@ -1,9 +1,9 @@
-import { plateKey } from '@port-tally/domain';
+import { HOUR, plateKey } from '@port-tally/domain';
 import type { Live } from '../api/live';
 import type { ReviewList, WeighingView } from '../api/quay';
 import type { ScanView } from '../api/scanning';
 import { viewShift, type Core, type Post } from '../core';
-import { HOUR, toInstant } from '../runtime/timekeeper';
+import { toInstant } from '../runtime/timekeeper';
 import { Lists } from '../store/cargo-index';
 import { isSupervisor } from './rights';
 import { liveAtPost, openIncidents, openWeighings, ticketsWhere, viewScan } from './views';

@@ -1,8 +1,7 @@
-import type { Shift } from '@port-tally/domain';
+import { SECOND, type Shift } from '@port-tally/domain';
 import { DeviceRefusal } from '../api/failures';
 import type { HandoverSummary, Readiness, Shifts, ShiftView } from '../api/quay';
 import { clerkOf, postOf, requireClerk, viewShift, type Core, type Post } from '../core';
-import { SECOND } from '../runtime/timekeeper';
 import type { Scheduler } from '../sending/scheduler';
 import type { Sql } from '../store/database';
 import { without } from '../store/notes';
